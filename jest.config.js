@@ -10,7 +10,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/react-native-skia',
-  '@formatjs',
   'nativewind',
   'd3-',
   'internmap',
