@@ -1,0 +1,65 @@
+import { ImageFormat, Skia } from '@shopify/react-native-skia'
+
+/** No part of the app draws in these colours, so a pixel test can tell the picture from overlays. */
+export const CAMERA_PICTURE_COLORS = {
+  zenith: '#06323d',
+  horizon: '#2a8c96',
+  skyline: '#2b0a33',
+  window: '#ff3df0',
+}
+
+const WIDTH = 900
+const HEIGHT = 1200
+const JPEG_QUALITY = 90
+const BUILDING_HEIGHTS = [330, 410, 360, 470, 380, 440, 340, 500, 390, 350]
+const BUILDING_WIDTH = WIDTH / BUILDING_HEIGHTS.length
+const FLOOR_HEIGHT = 56
+const WINDOW_SIZE = 18
+
+function createPaint(color) {
+  const paint = Skia.Paint()
+  paint.setColor(Skia.Color(color))
+  return paint
+}
+
+function drawSky(canvas) {
+  canvas.drawPaint(createPaint(CAMERA_PICTURE_COLORS.zenith))
+  const paint = createPaint(CAMERA_PICTURE_COLORS.horizon)
+  const skyHeight = HEIGHT - Math.min(...BUILDING_HEIGHTS)
+  for (let y = 0; y < skyHeight; y += 1) {
+    paint.setAlphaf(y / skyHeight)
+    canvas.drawRect(Skia.XYWHRect(0, y, WIDTH, 1), paint)
+  }
+}
+
+function drawSkyline(canvas) {
+  const wallPaint = createPaint(CAMERA_PICTURE_COLORS.skyline)
+  const windowPaint = createPaint(CAMERA_PICTURE_COLORS.window)
+  BUILDING_HEIGHTS.forEach((height, index) => {
+    const left = index * BUILDING_WIDTH
+    const top = HEIGHT - height
+    canvas.drawRect(Skia.XYWHRect(left, top, BUILDING_WIDTH, height), wallPaint)
+    for (const floor of [1, 3]) {
+      const x = left + WINDOW_SIZE * floor
+      const y = top + FLOOR_HEIGHT * floor
+      canvas.drawRect(Skia.XYWHRect(x, y, WINDOW_SIZE, WINDOW_SIZE), windowPaint)
+    }
+  })
+}
+
+let encodedPicture = null
+
+/** A 3:4 JPEG of a skyline with lit windows under a teal dusk, as `{ bytes, dataUri }`. */
+export function getCameraPicture() {
+  if (encodedPicture === null) {
+    const surface = Skia.Surface.Make(WIDTH, HEIGHT)
+    drawSky(surface.getCanvas())
+    drawSkyline(surface.getCanvas())
+    const image = surface.makeImageSnapshot()
+    encodedPicture = {
+      bytes: image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
+      dataUri: `data:image/jpeg;base64,${image.encodeToBase64(ImageFormat.JPEG, JPEG_QUALITY)}`,
+    }
+  }
+  return encodedPicture
+}

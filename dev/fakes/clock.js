@@ -1,0 +1,6 @@
+export function createFakeClock(device) {
+  return {
+    now: () => device.getState().nowMs,
+    getTimeZone: () => device.getState().timeZone,
+  }
+}
