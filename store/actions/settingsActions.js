@@ -1,0 +1,36 @@
+import { getLocalDate } from '../../utils/localTime'
+import { selectActivePlace } from '../selectors'
+
+export function createSettingsActions({ services: { clock }, get, commit, revise }) {
+  function updateSettings(changes) {
+    return commit({ appState: revise('appState', get().appState, changes) })
+  }
+
+  function setPlanDate(planDate) {
+    return updateSettings({ planDate, lastUsedAt: clock.now() })
+  }
+
+  /** Keeps the active place when `placeId` no longer exists, as after a stale notification. */
+  async function planEvening(placeId, planDate) {
+    const place = get().places[placeId]
+    if (!place || place.isMissing) return
+    const lastUsedAt = clock.now()
+    await updateSettings({ onboarded: true, activePlaceId: placeId, planDate, lastUsedAt })
+  }
+
+  /** On the first use of a later day, a plan date in the past becomes today. */
+  async function refreshPlanDate() {
+    const { onboarded, planDate, lastUsedAt } = get().appState
+    if (!onboarded || !lastUsedAt) return
+    const { timeZone } = selectActivePlace(get())
+    const today = getLocalDate(clock.now(), timeZone)
+    if (getLocalDate(lastUsedAt, timeZone) >= today) return
+    await setPlanDate(planDate < today ? today : planDate)
+  }
+
+  function saveTuning(changes) {
+    return commit({ tuning: revise('tuning', get().tuning, changes) })
+  }
+
+  return { updateSettings, setPlanDate, planEvening, refreshPlanDate, saveTuning }
+}
