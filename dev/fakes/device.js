@@ -55,6 +55,7 @@ const INITIAL_DEVICE_RECORDS = {
   permissionPrompts: [],
   scheduledNotifications: [],
   deliveredNotifications: [],
+  coldStartNotification: null,
   notificationChannelName: null,
   sharedItems: [],
   savedPhotos: [],

@@ -8,7 +8,6 @@ const IOS_PENDING_LIMIT = 64
 export function createFakeNotifications(device) {
   const { getPermissionStatus, requestPermission } = createFakePermission(device, 'notifications')
   const responses = createEmitter()
-  let coldStartNotification = null
 
   function removeNotification(field, id) {
     const notifications = device.getState()[field]
@@ -46,7 +45,7 @@ export function createFakeNotifications(device) {
     const notification = removeNotification('deliveredNotifications', id)
     if (!notification) throw new Error(`No delivered notification has id "${id}"`)
     if (responses.hasListeners()) responses.emit(notification.data)
-    else coldStartNotification = notification
+    else device.setState({ coldStartNotification: notification })
   }
 
   subscribeToField(device, 'nowMs', (nowMs) => {
@@ -69,8 +68,9 @@ export function createFakeNotifications(device) {
     },
     openExactAlarmSettings: async () => appendRecord(device, 'openedSettings', 'exactAlarms'),
     addResponseListener(listener) {
+      const { coldStartNotification } = device.getState()
+      device.setState({ coldStartNotification: null })
       if (coldStartNotification) listener(coldStartNotification.data)
-      coldStartNotification = null
       return responses.addListener(listener)
     },
     simulateFire,
