@@ -1,0 +1,41 @@
+// An evening is the visibility of one date at one place: the result of `computeEvening`.
+import { normalizeSignedDeg } from '../astronomy/angles'
+import { computeMoonPosition, computeSunPosition } from '../astronomy/positions'
+import { computeVisibility, POLAR_EVENING_OFFSET_MS } from '../astronomy/visibility'
+import { getLocalNoonMs } from './localTime'
+
+const VISIBLE_CATEGORIES = ['A', 'B', 'C']
+
+/** `date` is in the zone of `place`. */
+export function computeEvening(place, date) {
+  return { ...computeVisibility(place, getLocalNoonMs(date, place.timeZone)), date }
+}
+
+/** True for the categories in which the eye can see the crescent. */
+export function isVisibleCategory(category) {
+  return VISIBLE_CATEGORIES.includes(category)
+}
+
+/** The best time, or null if there is none or it falls after sunrise. */
+export function getVisibleBestTime({ bestTime, sunrise }) {
+  return sunrise !== null && bestTime > sunrise ? null : bestTime
+}
+
+/** The instant that represents `evening`. Never null. */
+export function getViewingTime(evening) {
+  return getVisibleBestTime(evening) ?? evening.sunset ?? evening.transit + POLAR_EVENING_OFFSET_MS
+}
+
+/**
+ * Where to look for the Moon at `timeMs`. `sunsetOffsetDeg` is positive to the right of the point
+ * where the Sun set. Both sunset fields are null on an evening without a sunset.
+ */
+export function computeMoonDirection(place, { sunset }, timeMs) {
+  const { altitudeDeg, azimuthDeg } = computeMoonPosition(place, timeMs)
+  if (sunset === null) {
+    return { altitudeDeg, azimuthDeg, sunsetAzimuthDeg: null, sunsetOffsetDeg: null }
+  }
+  const sunsetAzimuthDeg = computeSunPosition(place, sunset).azimuthDeg
+  const sunsetOffsetDeg = normalizeSignedDeg(azimuthDeg - sunsetAzimuthDeg)
+  return { altitudeDeg, azimuthDeg, sunsetAzimuthDeg, sunsetOffsetDeg }
+}
