@@ -22,7 +22,8 @@ const requireRange = (min, max) => (value) => Number.isFinite(value) && value >=
 const requireIntegerRange = (min, max) => (value) =>
   Number.isInteger(value) && value >= min && value <= max
 
-const isId = requirePattern(ID_PATTERN)
+// An id becomes an object key, a storage key and a file name.
+const isId = (value) => isString(value) && ID_PATTERN.test(value) && !(value in Object.prototype)
 const isInstant = requireRange(-MAX_INSTANT_MS, MAX_INSTANT_MS)
 const isDate = (value) => isString(value) && DATE_PATTERN.test(value) && isSupportedDate(value)
 const isTimeZone = (value) => isString(value) && IANAZone.create(value).isValid

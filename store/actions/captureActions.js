@@ -1,4 +1,4 @@
-import { omitRecords, putRecords } from '../records'
+import { getCaptureFileName, omitRecords, putRecords } from '../records'
 
 export function createCaptureActions({ services: { clock, files, ids }, get, commit, revise }) {
   /**
@@ -7,7 +7,7 @@ export function createCaptureActions({ services: { clock, files, ids }, get, com
    */
   async function addCapture(jpegBytes, fields) {
     const id = ids.createId()
-    const fileUri = files.writeCapture(`${id}.jpg`, jpegBytes)
+    const fileUri = files.writeCapture(getCaptureFileName(id), jpegBytes)
     const defaults = { id, fileUri, savedToPhotos: false, createdAt: clock.now() }
     const capture = revise('captures', defaults, fields)
     await commit({ captures: putRecords(get().captures, [capture]) })

@@ -1,5 +1,5 @@
 import { getLocalDate } from '../../utils/localTime'
-import { omitRecords, putRecords } from '../records'
+import { omitRecords, putRecords, revisePlan } from '../records'
 import { selectLogsAtPlace, selectPendingRemindersAtPlace } from '../selectors'
 
 /** A draft is `{ name, lat, lon, elevationM, timeZone }`, optionally with `id` and `isCurrent`. */
@@ -26,14 +26,10 @@ export function createPlaceActions({ services: { clock, ids }, get, commit, revi
   async function activatePlace(draft) {
     const { appState, places } = get()
     const place = resolveDraft(draft, false)
+    const planDate = appState.planDate ?? getLocalDate(clock.now(), place.timeZone)
     await commit({
       places: putRecords(places, [place]),
-      appState: revise('appState', appState, {
-        onboarded: true,
-        activePlaceId: place.id,
-        planDate: appState.planDate ?? getLocalDate(clock.now(), place.timeZone),
-        lastUsedAt: clock.now(),
-      }),
+      appState: revisePlan(appState, { activePlaceId: place.id, planDate }, clock.now()),
     })
     return place
   }

@@ -1,4 +1,5 @@
 import { getLocalDate } from '../../utils/localTime'
+import { revisePlan } from '../records'
 import { selectActivePlace } from '../selectors'
 
 export function createSettingsActions({ services: { clock }, get, commit, revise }) {
@@ -7,15 +8,15 @@ export function createSettingsActions({ services: { clock }, get, commit, revise
   }
 
   function setPlanDate(planDate) {
-    return updateSettings({ planDate, lastUsedAt: clock.now() })
+    return commit({ appState: revisePlan(get().appState, { planDate }, clock.now()) })
   }
 
   /** Keeps the active place when `placeId` no longer exists, as after a stale notification. */
   async function planEvening(placeId, planDate) {
     const place = get().places[placeId]
     if (!place || place.isMissing) return
-    const lastUsedAt = clock.now()
-    await updateSettings({ onboarded: true, activePlaceId: placeId, planDate, lastUsedAt })
+    const plan = { activePlaceId: placeId, planDate }
+    await commit({ appState: revisePlan(get().appState, plan, clock.now()) })
   }
 
   /** On the first use of a later day, a plan date in the past becomes today. */
