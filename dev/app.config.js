@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Moonrim',
+  slug: 'moonrim-dev',
+  platforms: ['web'],
+  web: { bundler: 'metro', output: 'single' },
+}
