@@ -1,0 +1,21 @@
+// Hermes has no Intl.PluralRules, without which i18next would give Arabic only two plural forms.
+import 'intl-pluralrules'
+import { createInstance } from 'i18next'
+import en from './en'
+import { DEFAULT_LANGUAGE } from './languages'
+
+const resources = {
+  en: { translation: en },
+}
+
+export function createI18n(language) {
+  const i18n = createInstance({
+    resources,
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  })
+  i18n.init()
+  return i18n
+}
