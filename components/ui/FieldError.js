@@ -1,0 +1,18 @@
+import { colors } from '../theme'
+import { AppText } from './AppText'
+
+/** The validation message of a field. Renders nothing without a `message`. */
+export function FieldError({ message, className }) {
+  if (!message) return null
+  return (
+    <AppText
+      variant='hint'
+      role='alert'
+      aria-live='polite'
+      color={colors.danger}
+      className={className}
+    >
+      {message}
+    </AppText>
+  )
+}

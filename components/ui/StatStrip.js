@@ -1,0 +1,35 @@
+import { View } from 'react-native'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { AppText } from './AppText'
+
+/** Figures side by side, each `{ label, value }` and an optional `hint`. Large text stacks them. */
+export function StatStrip({ stats }) {
+  const isStacked = useIsNarrow()
+  const cellClass = isStacked
+    ? 'flex-row flex-wrap items-center justify-between gap-x-3'
+    : 'shrink grow items-center gap-0.5 px-1'
+
+  return (
+    <View className={isStacked ? 'gap-2' : 'flex-row'}>
+      {stats.map(({ label, value, hint }, index) => (
+        <View
+          key={label}
+          accessible
+          className={`${cellClass} ${index > 0 && !isStacked ? 'border-s border-hairline' : ''}`}
+        >
+          <AppText variant='label' className='max-w-full text-center'>
+            {label}
+          </AppText>
+          <AppText weight='semibold' className='max-w-full text-center'>
+            {value}
+          </AppText>
+          {hint ? (
+            <AppText variant='hint' className='max-w-full text-center'>
+              {hint}
+            </AppText>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  )
+}

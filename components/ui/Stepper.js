@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { AppText } from './AppText'
+import { IconButton } from './IconButton'
+
+/** Steps an integer `value` from `min` to `max`. `valueText` is the value as the user reads it. */
+export function Stepper({ label, value, valueText, min, max, onChange }) {
+  const { t } = useTranslation()
+  return (
+    <View className='flex-row items-center'>
+      <IconButton
+        icon='remove'
+        label={t('common.decrease', { name: label })}
+        isDisabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <AppText weight='semibold' isTabular aria-live='polite' className='min-w-10 px-1 text-center'>
+        {valueText}
+      </AppText>
+      <IconButton
+        icon='add'
+        label={t('common.increase', { name: label })}
+        isDisabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  )
+}

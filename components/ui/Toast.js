@@ -1,0 +1,48 @@
+import { useEffect } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast from 'react-native-toast-message'
+import { useServices } from '../../hooks/useServices'
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import { TONES } from './Notice'
+
+const MIN_DURATION_MS = 3000
+const READING_TIME_PER_CHARACTER_MS = 60
+
+/** `tone` is 'info', 'success', 'warning' or 'error'. */
+export function showToast(message, tone = 'info') {
+  Toast.show({
+    type: 'message',
+    props: { message, tone },
+    visibilityTime: Math.max(MIN_DURATION_MS, message.length * READING_TIME_PER_CHARACTER_MS),
+  })
+}
+
+function ToastMessage({ message, tone, isVisible }) {
+  const { accessibility } = useServices()
+
+  useEffect(() => {
+    if (isVisible) accessibility.announce(message)
+  }, [accessibility, isVisible, message])
+
+  return (
+    <View
+      aria-hidden={!isVisible}
+      className='mx-4 flex-row items-center gap-2.5 rounded-button border border-hairline bg-control px-4 py-3'
+    >
+      <Icon name={TONES[tone].icon} color={TONES[tone].color} />
+      <AppText className='shrink'>{message}</AppText>
+    </View>
+  )
+}
+
+const toastConfig = {
+  message: ({ props, isVisible }) => <ToastMessage {...props} isVisible={isVisible} />,
+}
+
+/** Shows the toasts. A modal hides the one at the root, so a sheet mounts its own. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets()
+  return <Toast config={toastConfig} topOffset={insets.top + 8} />
+}
