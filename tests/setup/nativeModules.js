@@ -1,5 +1,5 @@
 // Replaces the native halves of the UI libraries with the mocks that they publish.
-import '@shopify/react-native-skia/jestSetup'
+import './skia'
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
 jest.mock('react-native-keyboard-controller', () =>
@@ -9,3 +9,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 )
+
+// Screens poll the clock and animate, so each test advances time itself.
+jest.useFakeTimers()

@@ -1,0 +1,3 @@
+export function EveningDetailsScreen() {
+  return null
+}

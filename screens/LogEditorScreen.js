@@ -1,0 +1,3 @@
+export function LogEditorScreen() {
+  return null
+}

@@ -1,0 +1,3 @@
+export function SkyScreen() {
+  return null
+}

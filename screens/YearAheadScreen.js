@@ -1,0 +1,3 @@
+export function YearAheadScreen() {
+  return null
+}
