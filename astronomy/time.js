@@ -27,3 +27,8 @@ export function computeDeltaTSeconds(timeMs) {
 export function computeJulianCenturies(timeMs) {
   return (timeMs + computeDeltaTSeconds(timeMs) * SECOND_MS - J2000_MS) / JULIAN_CENTURY_MS
 }
+
+/** 12:00 local mean time at `lon`, on the date that starts at `dateStartMs` in UTC. */
+export function computeMeanNoon(dateStartMs, lon) {
+  return dateStartMs + ((180 - lon) / 360) * DAY_MS
+}
