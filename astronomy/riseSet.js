@@ -38,11 +38,16 @@ function createHorizonCurve(trajectory, site, { sinAltitude, limbOffsetKm }) {
       z: sinLat,
     }
     const position = trajectory.getPosition(timeMs)
+    const velocity = trajectory.getVelocity(timeMs)
     const distanceKm = computeLength(position)
-    const rotationRate = EARTH_RATE_RAD_PER_MS * (zenith.x * position.y - zenith.y * position.x)
+    const distanceRate = dot(position, velocity) / distanceKm
+    const sinLimbAltitude = (dot(position, zenith) - horizonHeightKm) / distanceKm
+    const heightRate =
+      dot(velocity, zenith) +
+      EARTH_RATE_RAD_PER_MS * (zenith.x * position.y - zenith.y * position.x)
     return {
-      value: (dot(position, zenith) - horizonHeightKm) / distanceKm - sinAltitude,
-      slope: (dot(trajectory.getVelocity(timeMs), zenith) + rotationRate) / distanceKm,
+      value: sinLimbAltitude - sinAltitude,
+      slope: (heightRate - sinLimbAltitude * distanceRate) / distanceKm,
     }
   }
 
