@@ -12,7 +12,7 @@ import { computeLength, subtract } from './vectors'
 const LIGHT_TIME_CENTURIES_PER_AU = 499_005 / JULIAN_CENTURY_MS
 const PRECESSION_DEG_PER_CENTURY = 1.39697
 
-/** Nearer to the Sun than this, a planet is lost in its glare even with optics. */
+/** Nearer to the Sun than this, a planet is not shown. Venus is far the brighter of the two. */
 const MIN_ELONGATIONS_DEG = { venus: 3, mercury: 10 }
 
 function computeGeocentricVector(planet, centuries) {
@@ -52,20 +52,21 @@ function computeAirlessSeparationDeg(positionA, positionB) {
   )
 }
 
-/** The planets above the horizon and clear of the Sun, Venus first, with their separations. */
+/** The planet's position with its `sunSeparationDeg` and `moonSeparationDeg`. */
+export function computePlanetGeometry(planet, observer, timeMs) {
+  const position = computePlanetPosition(planet, observer, timeMs)
+  return {
+    planet,
+    ...position,
+    sunSeparationDeg: computeAirlessSeparationDeg(position, computeSunPosition(observer, timeMs)),
+    moonSeparationDeg: computeAirlessSeparationDeg(position, computeMoonPosition(observer, timeMs)),
+  }
+}
+
+/** The geometry of each planet that is above the horizon and clear of the Sun, Venus first. */
 export function findVisiblePlanets(observer, timeMs) {
-  const sun = computeSunPosition(observer, timeMs)
-  const moon = computeMoonPosition(observer, timeMs)
   return Object.keys(MIN_ELONGATIONS_DEG)
-    .map((planet) => {
-      const position = computePlanetPosition(planet, observer, timeMs)
-      return {
-        planet,
-        ...position,
-        sunSeparationDeg: computeAirlessSeparationDeg(position, sun),
-        moonSeparationDeg: computeAirlessSeparationDeg(position, moon),
-      }
-    })
+    .map((planet) => computePlanetGeometry(planet, observer, timeMs))
     .filter(
       ({ planet, altitudeDeg, sunSeparationDeg }) =>
         altitudeDeg > 0 && sunSeparationDeg >= MIN_ELONGATIONS_DEG[planet]

@@ -1,14 +1,12 @@
 // An evening is the visibility of one date at one place: the result of `computeEvening`.
 import { normalizeSignedDeg } from '../astronomy/angles'
-import { findVisiblePlanets } from '../astronomy/planets'
+import { computePlanetGeometry, findVisiblePlanets } from '../astronomy/planets'
 import { computeMoonPosition, computeSunPosition } from '../astronomy/positions'
 import { computeVisibility, POLAR_EVENING_OFFSET_MS } from '../astronomy/visibility'
 import { getLocalNoonMs } from './localTime'
 
 const VISIBLE_CATEGORIES = ['A', 'B', 'C']
-
-/** About a fist at arm's length. */
-const MAX_NEARBY_SEPARATION_DEG = 10
+const MAX_VENUS_SEPARATION_DEG = 10
 
 /** `date` is in the zone of `place`. */
 export function computeEvening(place, date) {
@@ -45,11 +43,13 @@ export function computeMoonDirection(place, { sunset }, timeMs) {
 }
 
 /**
- * Venus as `findVisiblePlanets` gives it at sunset, if it is near enough to the Moon to guide or
- * mislead an observer. Otherwise null, as on an evening without a category.
+ * The geometry of Venus at the viewing time, if it is visible at sunset and near enough to the
+ * Moon to guide or mislead an observer. Otherwise null, as on an evening without a category.
  */
-export function findVenusNearMoon(place, { category, sunset }) {
-  if (category === 'none') return null
-  const venus = findVisiblePlanets(place, sunset).find(({ planet }) => planet === 'venus')
-  return venus?.moonSeparationDeg <= MAX_NEARBY_SEPARATION_DEG ? venus : null
+export function findVenusNearMoon(place, evening) {
+  if (evening.category === 'none') return null
+  const sunsetPlanets = findVisiblePlanets(place, evening.sunset)
+  if (!sunsetPlanets.some(({ planet }) => planet === 'venus')) return null
+  const venus = computePlanetGeometry('venus', place, getViewingTime(evening))
+  return venus.moonSeparationDeg <= MAX_VENUS_SEPARATION_DEG ? venus : null
 }
