@@ -1,5 +1,5 @@
 /** Below this illumination the Moon is within about 5° of the Sun, and no crescent forms. */
-const MIN_CRESCENT_ILLUM_PCT = 0.2
+export const MIN_CRESCENT_ILLUM_PCT = 0.2
 const MIN_CRESCENT_WIDTH = 1.3
 const MIN_CRESCENT_WIDTH_FRACTION = 0.13
 
