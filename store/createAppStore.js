@@ -3,6 +3,7 @@ import { createCaptureActions } from './actions/captureActions'
 import { createLogActions } from './actions/logActions'
 import { createPlaceActions } from './actions/placeActions'
 import { createReminderActions } from './actions/reminderActions'
+import { createRestoreActions } from './actions/restoreActions'
 import { createSettingsActions } from './actions/settingsActions'
 import { createInitialState } from './initialState'
 import { createPersistence } from './persistence/createPersistence'
@@ -28,6 +29,7 @@ export function createAppStore(services) {
       ...createCaptureActions(context),
       ...createLogActions(context),
       ...createReminderActions(context),
+      ...createRestoreActions(context),
     }
   })
 }

@@ -24,7 +24,7 @@ const requireIntegerRange = (min, max) => (value) =>
 
 // An id becomes an object key, a storage key and a file name.
 const isId = (value) => isString(value) && ID_PATTERN.test(value) && !(value in Object.prototype)
-const isInstant = requireRange(-MAX_INSTANT_MS, MAX_INSTANT_MS)
+export const isInstant = requireRange(-MAX_INSTANT_MS, MAX_INSTANT_MS)
 const isDate = (value) => isString(value) && DATE_PATTERN.test(value) && isSupportedDate(value)
 const isTimeZone = (value) => isString(value) && IANAZone.create(value).isValid
 
