@@ -38,7 +38,8 @@ export const categoryColors = {
 
 /** Sky colours from zenith to horizon at `SKY_STOP_POSITIONS`, by falling altitude of the Sun. */
 export const skyPalettes = [
-  { sunAltitudeDeg: 4, stops: ['#0b1f4b', '#17366f', '#27508c', '#4673a8', '#8aa5c0', '#ead7ae'] },
+  { sunAltitudeDeg: 6, stops: ['#0b1f4b', '#17366f', '#27508c', '#4673a8', '#8aa5c0', '#ead7ae'] },
+  { sunAltitudeDeg: 0, stops: ['#0a1638', '#1a2f66', '#414b87', '#916389', '#e69062', '#fbc46d'] },
   { sunAltitudeDeg: -5, stops: ['#070b1f', '#16234d', '#3d3f73', '#8a5578', '#dd7f55', '#f7b05b'] },
   {
     sunAltitudeDeg: -11,

@@ -52,10 +52,23 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
     return [day, formatHijriMonth(month), hasYear && year].filter(Boolean).join(' ')
   }
 
-  function formatHourMinute({ hour, minute }) {
-    if (use24h) return keepOrder(`${padTwoDigits(hour)}:${padTwoDigits(minute)}`)
-    const time = keepOrder(`${hour % 12 || 12}:${padTwoDigits(minute)}`)
-    return t(hour < 12 ? 'format.am' : 'format.pm', { time })
+  /** `period` is 'am' or 'pm', or null on the 24-hour clock. */
+  function formatHourMinuteParts({ hour, minute }) {
+    const hourText = use24h ? padTwoDigits(hour) : hour % 12 || 12
+    return {
+      digits: keepOrder(`${hourText}:${padTwoDigits(minute)}`),
+      period: use24h ? null : t(hour < 12 ? 'format.am' : 'format.pm'),
+    }
+  }
+
+  function formatHourMinute(localTime) {
+    const { digits, period } = formatHourMinuteParts(localTime)
+    return period ? `${digits}\u00a0${period}` : digits
+  }
+
+  /** `formatTime` as `{ digits, period }`, for a large time whose period is set smaller. */
+  function formatTimeParts(timeMs, timeZone) {
+    return formatHourMinuteParts(getLocalTime(roundToMinute(timeMs), timeZone))
   }
 
   /** A reading of the clock: seconds are truncated, as on the phone's own clock. */
@@ -68,14 +81,18 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
     return formatClockTime(roundToMinute(timeMs), timeZone)
   }
 
-  function isNextDay(timeMs, timeZone, date) {
-    return getLocalTime(roundToMinute(timeMs), timeZone).date > date
+  /** 'next day' or 'day before' for an event that is not on `date`, otherwise null. */
+  function formatDayShift(timeMs, timeZone, date) {
+    const eventDate = getLocalTime(roundToMinute(timeMs), timeZone).date
+    if (eventDate === date) return null
+    return t(eventDate > date ? 'format.nextDay' : 'format.previousDay')
   }
 
-  /** An event of the evening of `date`, labelled when it falls after midnight. */
+  /** An event of the evening of `date`, labelled when it falls on another day. */
   function formatEveningTime(timeMs, timeZone, date) {
     const time = formatTime(timeMs, timeZone)
-    return isNextDay(timeMs, timeZone, date) ? t('format.timeNextDay', { time }) : time
+    const dayShift = formatDayShift(timeMs, timeZone, date)
+    return dayShift ? `${time} ${dayShift}` : time
   }
 
   /** 'Sun 7 Feb, 18:36' for a reading of the clock. `options` are those of `formatDate`. */
@@ -109,7 +126,8 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
     formatHijriDate,
     formatClockTime,
     formatTime,
-    isNextDay,
+    formatTimeParts,
+    formatDayShift,
     formatEveningTime,
     formatClockDateTime,
     formatDateTime,

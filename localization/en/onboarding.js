@@ -1,1 +1,8 @@
-export default {}
+export default {
+  tagline: 'Know when and where to look for the new crescent.',
+  offline: 'Works offline. No account.',
+  useMyLocation: 'Use my location',
+  pickOnMap: 'Pick on map',
+  locationDenied: 'Moonrim cannot use your location. Pick your place on the map instead.',
+  moonDescription: 'A thin crescent Moon, its dark side lit by earthshine.',
+}
