@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react'
+import { useNavigation, useNavigationState } from '@react-navigation/native'
+import { useAppStore } from '../../hooks/useAppStore'
+import { useFormatters } from '../../hooks/useFormatters'
+import { selectLogsNewestFirst } from '../../store/selectors'
+import { findLogsOfCaptureEvening } from '../../utils/logs'
+import { Button } from '../ui/Button'
+import { ChoiceDialog } from './ChoiceDialog'
+
+/**
+ * Opens the Log Editor with `capture` attached: a new log, or a choice among the logs of that
+ * evening. Renders nothing above an open Log Editor, where a second editor would undo the first.
+ */
+export function AttachToLogButton({ capture }) {
+  const { t, formatClockTime } = useFormatters()
+  const navigation = useNavigation()
+  const isEditorOpen = useNavigationState(({ routes }) =>
+    routes.some((route) => route.name === 'LogEditor')
+  )
+  const logs = useAppStore((state) => state.logs)
+  const places = useAppStore((state) => state.places)
+  const [isChoosing, setIsChoosing] = useState(false)
+  const eveningLogs = useMemo(
+    () => findLogsOfCaptureEvening(selectLogsNewestFirst({ logs }), places, capture),
+    [capture, logs, places]
+  )
+
+  function openEditor(logId) {
+    setIsChoosing(false)
+    navigation.navigate('LogEditor', { logId, captureId: capture.id })
+  }
+
+  function createLogChoice(log) {
+    const { name, timeZone } = places[log.placeId]
+    return {
+      key: log.id,
+      icon: 'journal-outline',
+      label: t(`log.results.${log.result}`),
+      hint: t('log.timeAndPlace', { time: formatClockTime(log.observedAt, timeZone), place: name }),
+      onPress: () => openEditor(log.id),
+    }
+  }
+
+  if (isEditorOpen) return null
+  return (
+    <>
+      <Button
+        icon='journal-outline'
+        title={t('log.attach.action')}
+        onPress={() => (eveningLogs.length > 0 ? setIsChoosing(true) : openEditor())}
+      />
+      {isChoosing && (
+        <ChoiceDialog
+          title={t('log.attach.action')}
+          message={t('log.attach.message')}
+          choices={[
+            ...eveningLogs.map(createLogChoice),
+            { key: 'new', icon: 'add', label: t('log.new'), onPress: () => openEditor() },
+          ]}
+          onCancel={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  )
+}
