@@ -18,6 +18,8 @@ module.exports = {
     (pattern) => `${__dirname}/${pattern}`
   ),
   presets: [require('nativewind/preset')],
+  // NativeWind's browser runtime throws on start-up under the default, 'media'.
+  darkMode: 'class',
   theme: {
     spacing: mapValues(defaultTheme.spacing, convertRemToPixels),
     fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size / REM_SIZE}rem`)),
