@@ -43,6 +43,7 @@ function createApp({ page, deviceDefaults, outputDirectory }) {
 
   return {
     t: createI18n(language).t,
+    outputDirectory,
 
     /** Starts the app as on first launch. `device` overrides the fake phone. */
     openNew: ({ device } = {}) => launch(device, []),

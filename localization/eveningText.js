@@ -71,3 +71,23 @@ export function describeEvening(place, evening, formatters) {
 export function formatCrescentName({ hijriMonth }, { t, formatHijriMonth }) {
   return t('evening.crescentName', { month: formatHijriMonth(hijriMonth.month) })
 }
+
+/** Lag, age and illumination, each `{ label, value }`. An evening without a moonset has no lag. */
+export function listEveningStats({ lagMin, ageHours, illumPct }, formatters) {
+  const { t, formatDuration, formatAge, formatIllumination } = formatters
+  return [
+    lagMin !== null && { label: t('evening.lag'), value: formatDuration(lagMin) },
+    { label: t('evening.age'), value: formatAge(ageHours) },
+    { label: t('evening.illumination'), value: formatIllumination(illumPct) },
+  ].filter(Boolean)
+}
+
+/** '21.42° N, 39.83° E · UTC+3' */
+export function describePlacePosition(place, timeMs, { formatCoordinates, formatUtcOffset }) {
+  return `${formatCoordinates(place)} · ${formatUtcOffset(timeMs, place.timeZone)}`
+}
+
+/** `venus` is a result of `findVenusNearMoon`. */
+export function describeNearbyVenus(venus, { t, formatAngle }) {
+  return t('evening.venusNearby', { separation: formatAngle(venus.moonSeparationDeg) })
+}

@@ -1,8 +1,7 @@
 // Calendar dates are `YYYY-MM-DD` strings without a zone. They sort and compare as strings.
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../astronomy/time'
 
-export const MINUTE_MS = 60_000
-export const HOUR_MS = 60 * MINUTE_MS
-export const DAY_MS = 24 * HOUR_MS
+export { DAY_MS, HOUR_MS, MINUTE_MS }
 
 export const MIN_DATE = '1900-01-01'
 export const MAX_DATE = '2100-12-31'
