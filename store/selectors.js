@@ -6,6 +6,11 @@ export function selectActivePlace({ appState, places }) {
   return places[appState.activePlaceId] ?? null
 }
 
+/** The records of the collection `kind`, without the places that represent a missing one. */
+export function selectStoredRecords(state, kind) {
+  return Object.values(state[kind]).filter((record) => !record.isMissing)
+}
+
 /** Sorted by name. */
 export function selectSavedPlaces({ places }) {
   return Object.values(places)

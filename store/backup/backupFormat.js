@@ -12,7 +12,7 @@ export const MAX_ENTRY_BYTES = 64e6
 
 /**
  * A refusal with a known cause. `code` is one of: foreign, truncated, damaged, unsupported,
- * newerFormat, tooLarge, entryTooLarge, tooManyRecords, writeFailed, saveIncomplete.
+ * newerFormat, tooLarge, entryTooLarge, tooManyRecords, writeFailed, saveIncomplete, cancelled.
  */
 export class BackupError extends Error {
   constructor(code, message, options) {
@@ -20,6 +20,11 @@ export class BackupError extends Error {
     this.name = 'BackupError'
     this.code = code
   }
+}
+
+/** A native error has a `code` of its own, so any other error gives 'unknown'. */
+export function getErrorCode(error) {
+  return error instanceof BackupError ? error.code : 'unknown'
 }
 
 export function getImageEntryName(capture) {

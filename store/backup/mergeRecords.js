@@ -1,6 +1,7 @@
 import { COLLECTIONS } from '../initialState'
 import { reconcilePlaces } from '../placeReferences'
 import { getCaptureFileName } from '../records'
+import { selectStoredRecords } from '../selectors'
 
 function isNewer(record, currentRecord) {
   return !currentRecord || currentRecord.isMissing || record.updatedAt > currentRecord.updatedAt
@@ -53,8 +54,8 @@ export function computeMergedState(state, records, deviceTimeZone) {
 /** Returns `{ addedCount, updatedCount }` for each collection. */
 export function countChanges(state, mergedState) {
   const countCollectionChanges = (kind) => {
-    const changedRecords = Object.values(mergedState[kind]).filter(
-      (record) => record !== state[kind][record.id] && !record.isMissing
+    const changedRecords = selectStoredRecords(mergedState, kind).filter(
+      (record) => record !== state[kind][record.id]
     )
     const updatedCount = changedRecords.filter(({ id }) => state[kind][id]).length
     return { addedCount: changedRecords.length - updatedCount, updatedCount }

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate'
 import { getLocalDate } from '../../utils/localTime'
 import { COLLECTIONS } from '../initialState'
+import { selectStoredRecords } from '../selectors'
 import {
   BACKUP_FORMAT,
   BackupError,
@@ -20,7 +21,7 @@ const IMAGE_COMPRESSION_LEVEL = 0
 
 function listRecordFiles(state) {
   return COLLECTIONS.flatMap((kind) => {
-    const records = Object.values(state[kind]).filter((record) => !record.isMissing)
+    const records = selectStoredRecords(state, kind)
     return Array.from({ length: Math.ceil(records.length / RECORDS_PER_FILE) }, (_, index) => ({
       kind,
       name: `records/${kind}-${index + 1}.json`,

@@ -1,4 +1,5 @@
 import { COLLECTIONS, SINGLETONS } from '../initialState'
+import { selectStoredRecords } from '../selectors'
 import { findWritableKey, FORMAT_KEY, formatKey, STORAGE_FORMAT } from './storageKeys'
 
 /**
@@ -14,9 +15,9 @@ export function createStorageWriter(storage, { state: loadedState, corruptKeys, 
 
   const getKey = (kind, id) => findWritableKey(formatKey(kind, id), corruptKeys)
 
-  async function writeChangedRecords(kind, collection) {
-    const records = Object.values(collection).filter(
-      (record) => record !== stored[kind].get(record.id) && !record.isMissing
+  async function writeChangedRecords(kind, state) {
+    const records = selectStoredRecords(state, kind).filter(
+      (record) => record !== stored[kind].get(record.id)
     )
     if (records.length === 0) return
     // A rejected multiSet may have written some keys, so a later deletion must still remove them.
@@ -45,7 +46,7 @@ export function createStorageWriter(storage, { state: loadedState, corruptKeys, 
   return async function writeState(state) {
     if (!isFormatStored) await storage.setItem(FORMAT_KEY, String(STORAGE_FORMAT))
     isFormatStored = true
-    for (const kind of COLLECTIONS) await writeChangedRecords(kind, state[kind])
+    for (const kind of COLLECTIONS) await writeChangedRecords(kind, state)
     for (const kind of SINGLETONS) await writeChangedSingleton(kind, state[kind])
     for (const kind of [...COLLECTIONS].reverse()) await removeDeletedRecords(kind, state[kind])
   }
