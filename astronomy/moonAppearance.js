@@ -56,7 +56,7 @@ function computeDiscAngleDeg(moon, target) {
 
 /**
  * The Moon's north pole as an equatorial vector, by Cassini's laws, and its geocentric optical
- * libration (Meeus, equation 53.1). The physical libration, under 0.04°, is neglected.
+ * libration (Meeus, equation 53.1). The physical libration, under 0.1°, is neglected.
  */
 function computeMoonOrientation(timeMs) {
   const centuries = computeJulianCenturies(timeMs)
