@@ -5,11 +5,16 @@ import { createShaderPaint } from '../drawing/paints'
 import { MOON_SHADER_SOURCE } from './moonShader'
 
 /** In points. A day-old crescent is narrower than this at any size that fits a phone. */
-const MIN_CRESCENT_WIDTH = 4
+const MIN_CRESCENT_WIDTH = 5
+
+// As a photographer would, a thin crescent is given a longer exposure.
+const BASE_EXPOSURE = 1.25
+const CRESCENT_EXPOSURE_GAIN = 1.1
+const CRESCENT_EXPOSURE_DECAY_PCT = 10
 
 // Brightness of the night side at full moon and at new moon, when the Earth is full.
-const MIN_EARTHSHINE = 0.09
-const MAX_EARTHSHINE = 0.24
+const MIN_EARTHSHINE = 0.05
+const MAX_EARTHSHINE = 0.22
 
 const moonEffect = Skia.RuntimeEffect.Make(MOON_SHADER_SOURCE)
 
@@ -19,12 +24,15 @@ function computeDrawnPhaseAngleDeg({ phaseAngleDeg, illumPct }, radius) {
   return Math.min(phaseAngleDeg, acosDeg(MIN_CRESCENT_WIDTH / radius - 1))
 }
 
+/** A shader that reads `image` at coordinates from 0 to 1. */
 function createMapShader(image) {
+  const matrix = Skia.Matrix().scale(1 / image.width(), 1 / image.height())
   return image.makeShaderOptions(
     TileMode.Repeat,
     TileMode.Clamp,
     FilterMode.Linear,
-    MipmapMode.None
+    MipmapMode.None,
+    matrix
   )
 }
 
@@ -32,12 +40,11 @@ function createMapShader(image) {
  * Fills a square of `size` points at the origin with the Moon of `appearance`, a result of
  * `computeMoonAppearance`. `pixelRatio` is the number of pixels per point.
  */
-export function drawShadedMoon(canvas, { albedoMap, appearance, size, pixelRatio }) {
+export function drawShadedMoon(canvas, { albedoMap, elevationMap, appearance, size, pixelRatio }) {
   const { illumPct, brightLimbDeg, northPoleDeg, librationLonDeg, librationLatDeg } = appearance
   const radius = size / 2
   const phaseAngleDeg = computeDrawnPhaseAngleDeg(appearance, radius)
   const uniforms = {
-    mapSize: [albedoMap.width(), albedoMap.height()],
     radius,
     pixelSize: 1 / pixelRatio,
     sunDirection: [
@@ -47,10 +54,13 @@ export function drawShadedMoon(canvas, { albedoMap, appearance, size, pixelRatio
     ],
     northPoleAngle: northPoleDeg * RADIANS_PER_DEGREE,
     libration: [librationLonDeg * RADIANS_PER_DEGREE, librationLatDeg * RADIANS_PER_DEGREE],
+    exposure:
+      BASE_EXPOSURE + CRESCENT_EXPOSURE_GAIN * Math.exp(-illumPct / CRESCENT_EXPOSURE_DECAY_PCT),
     earthshine: MAX_EARTHSHINE - ((MAX_EARTHSHINE - MIN_EARTHSHINE) * illumPct) / 100,
   }
   const shader = moonEffect.makeShaderWithChildren(processUniforms(moonEffect, uniforms), [
     createMapShader(albedoMap),
+    createMapShader(elevationMap),
   ])
   canvas.drawRect(Skia.XYWHRect(0, 0, size, size), createShaderPaint(shader))
 }
