@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next'
+import { createPinDraft } from '../utils/placeDrafts'
+import { useFormatters } from './useFormatters'
+
+/** Returns `createPinDraft(position)`, which names the draft in the app's language. */
+export function useCreatePinDraft() {
+  const { language } = useTranslation().i18n
+  const { formatCoordinates } = useFormatters()
+  return (position) => createPinDraft(position, language, formatCoordinates)
+}
