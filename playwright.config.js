@@ -30,7 +30,10 @@ module.exports = defineConfig({
     reducedMotion: 'reduce',
     // A zone far from every tested place, so that any use of the device's zone shows.
     timezoneId: 'Pacific/Honolulu',
-    launchOptions: { executablePath, args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath,
+      args: ['--enable-unsafe-swiftshader', '--font-render-hinting=none'],
+    },
   },
   webServer: {
     command: `serve dev/dist --listen tcp://localhost:${port} --no-clipboard --no-request-logging`,

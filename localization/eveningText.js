@@ -74,10 +74,10 @@ export function formatCrescentName({ hijriMonth }, { t, formatHijriMonth }) {
 
 /** Lag, age and illumination, each `{ label, value }`. An evening without a moonset has no lag. */
 export function listEveningStats({ lagMin, ageHours, illumPct }, formatters) {
-  const { t, formatDuration, formatAge, formatIllumination } = formatters
+  const { t, formatDuration, formatHours, formatIllumination } = formatters
   return [
     lagMin !== null && { label: t('evening.lag'), value: formatDuration(lagMin) },
-    { label: t('evening.age'), value: formatAge(ageHours) },
+    { label: t('evening.age'), value: formatHours(ageHours) },
     { label: t('evening.illumination'), value: formatIllumination(illumPct) },
   ].filter(Boolean)
 }

@@ -4,7 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { describeMoonDirection } from '../../localization/eveningText'
 import { Drawing } from '../drawing/Drawing'
 import { useCreateLabel } from '../drawing/useCreateLabel'
-import { drawHorizon, GROUND_HEIGHT, SKY_HEIGHT } from './drawHorizon'
+import { drawHorizon, HORIZON_HEIGHT } from './drawHorizon'
 
 /** The height of the header at the default text size, used until it has been measured. */
 const INITIAL_HEADER_HEIGHT = 112
@@ -15,7 +15,7 @@ export function HorizonHero({ scene, timeZone, children }) {
   const createLabel = useCreateLabel()
   const { width } = useWindowDimensions()
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT)
-  const height = headerHeight + SKY_HEIGHT + GROUND_HEIGHT
+  const height = headerHeight + HORIZON_HEIGHT
 
   const draw = useCallback(
     (canvas) => drawHorizon(canvas, scene, { width, headerHeight, createLabel, formatters }),

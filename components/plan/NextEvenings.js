@@ -25,12 +25,12 @@ export function NextEvenings({ evenings, onSelect }) {
             formatDate(date, { isLong: true }),
             category === 'none' ? t('evening.noCategory') : t('evening.category', { category }),
           ].join(t('format.listSeparator'))}
-          style={!isStacked && { flex: 1 }}
+          style={{ flexGrow: 1, flexShrink: 1 }}
           className={`${PANEL_CLASS} min-h-11 flex-row items-center gap-1.5 px-2 py-1`}
           onPress={() => onSelect(date)}
         >
           {hasGlyphs && <PhaseGlyph {...appearance} size={18} />}
-          <AppText variant='hint' color={colors.text} className='flex-1'>
+          <AppText variant='hint' color={colors.text} className='shrink grow'>
             {formatDate(date, { hasMonth: false })}
           </AppText>
           <CategoryBadge category={category} size={22} />

@@ -1,6 +1,24 @@
+import { Skia } from '@shopify/react-native-skia'
 import { drawLabel } from '../drawing/labels'
+import { createFillPaint } from '../drawing/paints'
 
 const LABEL_MARGIN = 3
+const BACKING_COLOR = 'rgba(12,9,28,0.6)'
+const BACKING_PADDING = { x: 6, y: 2 }
+
+function drawBacking(canvas, { x, y, width, height }) {
+  const { x: paddingX, y: paddingY } = BACKING_PADDING
+  const rect = Skia.XYWHRect(
+    x - paddingX,
+    y - paddingY,
+    width + 2 * paddingX,
+    height + 2 * paddingY
+  )
+  canvas.drawRRect(
+    Skia.RRectXY(rect, rect.height / 2, rect.height / 2),
+    createFillPaint(BACKING_COLOR)
+  )
+}
 
 function doBoxesOverlap(first, second) {
   return (
@@ -36,12 +54,13 @@ export function createLabelLayer(createLabel, width) {
           height: label.height,
         }))
         .find(isFree)
-      if (freeBox) boxes.push({ ...freeBox, label })
+      if (freeBox) boxes.push({ ...freeBox, label, hasBacking: options.hasBacking })
     },
 
     draw(canvas) {
-      for (const { label, x, y } of boxes) {
-        if (label) drawLabel(canvas, label, x, y)
+      for (const box of boxes) {
+        if (box.hasBacking) drawBacking(canvas, box)
+        if (box.label) drawLabel(canvas, box.label, box.x, box.y)
       }
     },
   }

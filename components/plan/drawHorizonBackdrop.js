@@ -1,4 +1,4 @@
-import { Skia, TileMode } from '@shopify/react-native-skia'
+import { ClipOp, Skia, TileMode } from '@shopify/react-native-skia'
 import { createShaderPaint } from '../drawing/paints'
 import { computeSkyColors } from '../drawing/skyColors'
 import { applyOpacity, colors, SKY_STOP_POSITIONS } from '../theme'
@@ -36,6 +36,7 @@ function drawGlow(canvas, sun, view) {
   )
 
   canvas.save()
+  canvas.clipRect(Skia.XYWHRect(0, 0, view.width, view.horizonY), ClipOp.Intersect, false)
   canvas.translate(view.project(sun).x, view.horizonY)
   canvas.scale(1, GLOW_FLATTENING)
   canvas.drawCircle(0, 0, GLOW_RADIUS, createShaderPaint(shader))

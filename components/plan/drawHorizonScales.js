@@ -12,7 +12,8 @@ const ZENITH_ALTITUDE_DEG = 90
 
 export const SCALE_LABEL_OFFSET = 10
 
-export function drawAzimuthScale(canvas, view, addLabel, { formatAzimuth, formatCompassPoint }) {
+export function drawAzimuthScale(canvas, { view, labels, formatters }) {
+  const { formatAzimuth, formatCompassPoint } = formatters
   const stepDeg = chooseTickStepDeg(view, MIN_AZIMUTH_TICK_SPACING)
   const halfSpanDeg = Math.min(180, view.width / 2 / view.pointsPerDeg)
   const listAzimuths = (tickStepDeg) =>
@@ -32,7 +33,7 @@ export function drawAzimuthScale(canvas, view, addLabel, { formatAzimuth, format
     const { x, y } = view.project({ azimuthDeg })
     const isCompassPoint = azimuthDeg % 45 === 0
     canvas.drawLine(x, y, x, y + MAJOR_TICK_LENGTH, majorPaint)
-    addLabel(
+    labels.addLabel(
       isCompassPoint ? formatCompassPoint(azimuthDeg) : formatAzimuth(azimuthDeg),
       { size: 11, color: isCompassPoint ? colors.text : colors.textSecondary },
       [{ x, y: y + SCALE_LABEL_OFFSET, anchorX: 0.5, anchorY: 0 }]
@@ -40,7 +41,7 @@ export function drawAzimuthScale(canvas, view, addLabel, { formatAzimuth, format
   }
 }
 
-export function drawAltitudeScale(canvas, view, addLabel, { formatDegrees }) {
+export function drawAltitudeScale(canvas, { view, labels, formatters }) {
   const stepDeg = chooseTickStepDeg(view, MIN_ALTITUDE_TICK_SPACING)
   const maxAltitudeDeg = (view.horizonY - view.skyTop - SCALE_LABEL_OFFSET) / view.pointsPerDeg
   const paint = createStrokePaint(applyOpacity(colors.text, 0.5), 1)
@@ -52,7 +53,7 @@ export function drawAltitudeScale(canvas, view, addLabel, { formatDegrees }) {
   )) {
     const y = view.horizonY - altitudeDeg * view.pointsPerDeg
     canvas.drawLine(0, y, MAJOR_TICK_LENGTH, y, paint)
-    addLabel(formatDegrees(altitudeDeg), { size: 11, hasShadow: true }, [
+    labels.addLabel(formatters.formatDegrees(altitudeDeg), { size: 11, hasShadow: true }, [
       { x: SCALE_LABEL_OFFSET + 2, y, anchorX: 0, anchorY: 0.5 },
     ])
   }

@@ -9,7 +9,7 @@ import { layoutCaption } from '../drawing/caption'
 import { drawLabel } from '../drawing/labels'
 import { renderImage } from '../drawing/renderImage'
 import { colors } from '../theme'
-import { drawHorizon, GROUND_HEIGHT, SKY_HEIGHT } from './drawHorizon'
+import { drawHorizon, HORIZON_HEIGHT } from './drawHorizon'
 
 const WIDTH = 400
 const SCALE = 3
@@ -51,7 +51,7 @@ function listCaptionLines({ place, evening }, detail, formatters) {
 export function renderPlanImage(plan, { createLabel, formatters, isRtl }) {
   const headerLabels = layoutHeader(plan, createLabel, formatters)
   const headerHeight = headerLabels.reduce((sum, label) => sum + label.height + LINE_GAP, PADDING)
-  const captionTop = headerHeight + SKY_HEIGHT + GROUND_HEIGHT
+  const captionTop = headerHeight + HORIZON_HEIGHT
   const { headline, detail } = describeEvening(plan.place, plan.evening, formatters)
   const caption = layoutCaption(createLabel, {
     title: headline,

@@ -20,6 +20,7 @@ export default {
   horizon: {
     altitude: '{{altitude}} high',
     sun: 'Sun',
+    moonBelow: 'Moon below the horizon',
     oldMoon: 'Old Moon',
     description: 'The sky at {{time}}. The Moon is {{illumination}} lit. {{direction}}.',
   },
