@@ -17,6 +17,7 @@ export const fontAssets = {
   Inter_600SemiBold,
 }
 
+export const WORDMARK = 'MOONRIM'
 export const WORDMARK_FAMILY = 'Baumans_400Regular'
 
 export const LATIN_FAMILIES = {

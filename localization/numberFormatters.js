@@ -33,13 +33,18 @@ export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit 
     return keepOrder(`${formatDigits(angleDeg, fractionDigits)}°`)
   }
 
-  /** In the unit chosen in Settings: '4.8°' or '4° 48′'. */
-  function formatAngle(angleDeg, fractionDigits = 1) {
-    if (angleUnit === 'decimal') return formatDegrees(angleDeg, fractionDigits)
+  function formatDegreesAndMinutes(angleDeg) {
     const totalArcmin = Math.round(Math.abs(angleDeg) * 60)
     const sign = angleDeg < 0 && totalArcmin > 0 ? MINUS_SIGN : ''
     const arcmin = String(totalArcmin % 60).padStart(2, '0')
     return keepOrder(`${sign}${Math.floor(totalArcmin / 60)}°\u00a0${arcmin}′`)
+  }
+
+  /** In the unit chosen in Settings: '4.8°' or '4° 48′'. */
+  function formatAngle(angleDeg, fractionDigits = 1) {
+    return angleUnit === 'decimal'
+      ? formatDegrees(angleDeg, fractionDigits)
+      : formatDegreesAndMinutes(angleDeg)
   }
 
   /** A compass bearing in whole degrees, from 0° to 359°. */
@@ -107,6 +112,7 @@ export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit 
     formatNumber,
     formatSignedNumber,
     formatDegrees,
+    formatDegreesAndMinutes,
     formatAngle,
     formatAzimuth,
     formatCompassPoint,

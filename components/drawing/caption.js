@@ -1,6 +1,6 @@
 // The caption of every image that leaves the app: the plan, a capture and the visibility map.
 import { Skia } from '@shopify/react-native-skia'
-import { LATIN_FAMILIES, WORDMARK_FAMILY } from '../fonts'
+import { LATIN_FAMILIES, WORDMARK, WORDMARK_FAMILY } from '../fonts'
 import { applyOpacity, categoryColors, colors } from '../theme'
 import { drawLabel } from './labels'
 import { createFillPaint, createStrokePaint } from './paints'
@@ -9,7 +9,6 @@ const PADDING = 18
 const BADGE_SIZE = 44
 const BADGE_GAP = 12
 const LINE_GAP = 3
-const WORDMARK = 'MOONRIM'
 
 /** Draws the Yallop letter in a square of `size` whose top left corner is `x`, `y`. */
 export function drawCategoryBadge(canvas, createLabel, { category, x, y, size }) {
