@@ -1,6 +1,6 @@
 // The shape of each stored value, checked on load, on save and on restore. Lengths and rules about
-// the clock belong to the forms. These are plain predicates because yup alone would take longer
-// than the start-up budget to check a large log.
+// the clock belong to the forms. These are plain predicates because yup would make loading about
+// ten times as slow.
 import { IANAZone } from 'luxon'
 import { isSupportedDate } from '../utils/dates'
 

@@ -39,8 +39,8 @@ export async function restoreBackupBytes({ store, services }, bytes, onProgress 
 }
 
 /** Unzips, maps the `[name, bytes]` entries with `editEntries`, and zips again. */
-export function rezip(bytes, editEntries, options) {
-  return zipSync(Object.fromEntries(editEntries(Object.entries(unzipSync(bytes)))), options)
+export function rezip(bytes, editEntries) {
+  return zipSync(Object.fromEntries(editEntries(Object.entries(unzipSync(bytes)))))
 }
 
 export function editJsonEntry(bytes, entryName, editValue) {

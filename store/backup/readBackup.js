@@ -1,4 +1,5 @@
 import { strFromU8 } from 'fflate'
+import { findSupportedZone } from '../../utils/timeZones'
 import { COLLECTIONS, SINGLETONS } from '../initialState'
 import { findInvalidField, isInstant } from '../recordShapes'
 import {
@@ -10,7 +11,7 @@ import {
   MANIFEST_NAME,
   sumSizes,
 } from './backupFormat'
-import { listZipEntries, locateZipEntry, readZipEntry } from './zipReader'
+import { listZipEntries, locateZipEntry, readVerifiedZipEntry } from './zipReader'
 
 /** Maps names relative to the manifest, which zipping a directory moves down a level, to entries. */
 function indexEntries(entries) {
@@ -28,7 +29,7 @@ function indexEntries(entries) {
 
 function readJson(reader, entriesByName, name) {
   if (!entriesByName.has(name)) throw new BackupError('damaged', `Entry "${name}" is missing`)
-  const bytes = readZipEntry(reader, entriesByName.get(name))
+  const bytes = readVerifiedZipEntry(reader, entriesByName.get(name))
   try {
     // Decoding drops a byte order mark.
     return JSON.parse(strFromU8(bytes))
@@ -40,6 +41,17 @@ function readJson(reader, entriesByName, name) {
 function checkRecord(kind, record) {
   const field = findInvalidField(kind, record)
   if (field) throw new BackupError('damaged', `${kind}.${field} is invalid in record ${record?.id}`)
+}
+
+/** The phone that wrote the backup may know a newer id for a zone than this one does. */
+function adaptTimeZone(place) {
+  return { ...place, timeZone: findSupportedZone(place?.timeZone) }
+}
+
+function readRecords(reader, entriesByName, { kind, name }) {
+  const values = readJson(reader, entriesByName, name)
+  if (!Array.isArray(values)) throw new BackupError('damaged', `Entry "${name}" is not an array`)
+  return kind === 'places' ? values.map(adaptTimeZone) : values
 }
 
 function checkManifest(manifest) {
@@ -80,8 +92,7 @@ export async function readBackup(reader, onProgress) {
   for (const kind of COLLECTIONS) records[kind] = []
   let recordCount = 0
   for (const { kind, name } of manifest.recordFiles) {
-    const fileRecords = readJson(reader, entriesByName, name)
-    if (!Array.isArray(fileRecords)) throw new BackupError('damaged', `"${name}" is not an array`)
+    const fileRecords = readRecords(reader, entriesByName, { kind, name })
     recordCount += fileRecords.length
     checkRecordCount(recordCount)
     for (const record of fileRecords) checkRecord(kind, record)
@@ -93,7 +104,7 @@ export async function readBackup(reader, onProgress) {
   for (const capture of records.captures) {
     const entry = entriesByName.get(getImageEntryName(capture))
     if (!entry) continue
-    readZipEntry(reader, entry)
+    readVerifiedZipEntry(reader, entry)
     imageEntries.set(capture.id, entry)
     await reportEntry(entry)
   }

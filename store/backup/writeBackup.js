@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate'
+import { strToU8, Zip, ZipPassThrough } from 'fflate'
 import { getLocalDate } from '../../utils/localTime'
 import { COLLECTIONS } from '../initialState'
 import { selectStoredRecords } from '../selectors'
@@ -12,12 +12,8 @@ import {
   MANIFEST_NAME,
   sumSizes,
 } from './backupFormat'
-import { createZipWriter } from './zipWriter'
 
 const RECORDS_PER_FILE = 250
-const JSON_COMPRESSION_LEVEL = 1
-// JPEG data does not shrink.
-const IMAGE_COMPRESSION_LEVEL = 0
 
 function listRecordFiles(state) {
   return COLLECTIONS.flatMap((kind) => {
@@ -37,7 +33,7 @@ function listImages(state, files) {
     .map((capture) => ({ capture, size: files.getFileSize(capture.fileUri) }))
 }
 
-/** Returns `[{ name, level, getBytes }]`. Throws when the records or the images exceed a limit. */
+/** Returns `[{ name, getBytes }]`. Throws when the records or the images exceed a limit. */
 function listEntries(state, { clock, files }) {
   const recordFiles = listRecordFiles(state)
   const recordCount = recordFiles.reduce((count, { records }) => count + records.length, 0)
@@ -56,7 +52,6 @@ function listEntries(state, { clock, files }) {
   }
   const createJsonEntry = (name, value) => ({
     name,
-    level: JSON_COMPRESSION_LEVEL,
     getBytes: () => strToU8(JSON.stringify(value)),
   })
   return [
@@ -64,24 +59,29 @@ function listEntries(state, { clock, files }) {
     ...recordFiles.map(({ name, records }) => createJsonEntry(name, records)),
     ...images.map(({ capture }) => ({
       name: getImageEntryName(capture),
-      level: IMAGE_COMPRESSION_LEVEL,
       getBytes: () => files.readFile(capture.fileUri),
     })),
   ]
 }
 
+/** Nothing is compressed: JPEG data does not shrink, and deflating the records is slow. */
 async function writeEntries(entries, writer, onProgress) {
-  const zip = createZipWriter(writer.write)
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error
+    writer.write(bytes)
+  })
   let unpackedBytes = 0
-  for (const [index, { name, level, getBytes }] of entries.entries()) {
+  for (const [index, { name, getBytes }] of entries.entries()) {
     await onProgress(index / entries.length)
     const bytes = getBytes()
     unpackedBytes += bytes.length
     checkEntrySize(bytes.length)
     checkUnpackedSize(unpackedBytes)
-    zip.addEntry(name, bytes, level)
+    const entry = new ZipPassThrough(name)
+    zip.add(entry)
+    entry.push(bytes, true)
   }
-  zip.finish()
+  zip.end()
 }
 
 /**

@@ -123,7 +123,7 @@ function inflateEntry(packedBytes, { name, size }) {
   }
 }
 
-/** Returns the entry's unpacked bytes, verified against its checksum. */
+/** Returns the entry's unpacked bytes. */
 export function readZipEntry(reader, entry) {
   const { name, size, packedSize, method, isEncrypted } = entry
   const isZip64 = size === ZIP64_MARKER || packedSize === ZIP64_MARKER
@@ -136,9 +136,14 @@ export function readZipEntry(reader, entry) {
   }
 
   const packedBytes = readRange(reader, locateZipEntry(reader, entry), packedSize)
-  const bytes = method === STORED_METHOD ? packedBytes : inflateEntry(packedBytes, entry)
+  return method === STORED_METHOD ? packedBytes : inflateEntry(packedBytes, entry)
+}
+
+/** As `readZipEntry`, and throws unless the bytes match the entry's checksum. */
+export function readVerifiedZipEntry(reader, entry) {
+  const bytes = readZipEntry(reader, entry)
   if (computeCrc32(bytes) !== entry.crc) {
-    throw new BackupError('damaged', `Entry "${name}" does not match its CRC-32`)
+    throw new BackupError('damaged', `Entry "${entry.name}" does not match its CRC-32`)
   }
   return bytes
 }
