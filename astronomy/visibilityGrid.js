@@ -18,6 +18,12 @@ const INTERPOLANT_CENTER_OFFSET_MS = 30 * HOUR_MS
 /** The Earth's turn in a millisecond, which expresses a time as a distance across the map. */
 const ROTATION_DEG_PER_MS = 360 / DAY_MS
 
+/**
+ * One cell further east, sunset comes earlier by the time that the Earth takes to turn, within
+ * 0.3%. A search that starts this much earlier is before it, and ends in one or two steps.
+ */
+const MAX_SUNSET_ADVANCE_RATIO = 1.01
+
 function listAxisValues(limitDeg, stepDeg) {
   const count = Math.floor((2 * limitDeg) / stepDeg) + 1
   return Array.from({ length: count }, (_, index) => index * stepDeg - limitDeg)
@@ -32,9 +38,21 @@ function computeConjunctionMarginDeg(sunset, conjunction) {
   return marginMs * ROTATION_DEG_PER_MS
 }
 
-function computeCell(interpolant, conjunction, site, localNoonMs) {
-  const sunCurve = createSunCurve(interpolant, site)
-  const sunset = findSet(sunCurve, localNoonMs, localNoonMs + SEARCH_WINDOW_MS)
+/** The sunset at each of `sites`, which run eastward along one parallel from −180°. */
+function findRowSunsets(interpolant, sites, dateStartMs, stepDeg) {
+  const maxAdvanceMs = (MAX_SUNSET_ADVANCE_RATIO * stepDeg) / ROTATION_DEG_PER_MS
+  const sunsets = []
+  let startMs = computeMeanNoon(dateStartMs, sites[0].lon)
+  for (const site of sites) {
+    const sunset = findSet(createSunCurve(interpolant, site), startMs, startMs + SEARCH_WINDOW_MS)
+    sunsets.push(sunset)
+    startMs = sunset - maxAdvanceMs
+  }
+  return sunsets
+}
+
+/** Where the Moon is down at sunset, q is taken at sunset, which continues it without a step. */
+function computeCell(interpolant, conjunction, site, sunset) {
   const moonCurve = createMoonCurve(interpolant, site)
   const horizonMarginDeg = moonCurve.sample(sunset).value / RADIANS_PER_DEGREE
   const moonset =
@@ -42,19 +60,26 @@ function computeCell(interpolant, conjunction, site, localNoonMs) {
   const ephemeris = interpolateEphemeris(interpolant, computeBestTime(sunset, moonset))
   return {
     q: computeYallop(rotateEphemerisToLocal(ephemeris, site)).q,
-    marginDeg: Math.min(horizonMarginDeg, computeConjunctionMarginDeg(sunset, conjunction)),
+    horizonMarginDeg,
+    conjunctionMarginDeg: computeConjunctionMarginDeg(sunset, conjunction),
   }
+}
+
+function hasCategory({ horizonMarginDeg, conjunctionMarginDeg }) {
+  return horizonMarginDeg > 0 && conjunctionMarginDeg > 0
 }
 
 /**
  * Prepares the grid of `date`, so that the caller can spread its rows over several frames.
  * `latitudes` run from −60° to 60° and `longitudes` from −180° to 180°.
  *
- * `computeRow(latitude)` returns three arrays with one value for each longitude:
+ * `computeRow(latitude)` returns four arrays with one value for each longitude:
  * - `qValues`: NaN where the category is 'none'.
  * - `extendedQValues`: q continued into those cells, so that contours reach their edge.
- * - `marginsDeg`: continuous, and positive exactly where there is a category. Its zero contour is
- *   that edge.
+ * - `horizonMarginsDeg`: positive where the Moon is up at sunset.
+ * - `conjunctionMarginsDeg`: positive where the evening is not 'before_conjunction'.
+ *
+ * A cell has a category where both margins are positive. Each is smooth at its zero contour.
  */
 export function createVisibilityGrid(date, stepDeg) {
   const dateStartMs = Date.parse(date)
@@ -63,14 +88,15 @@ export function createVisibilityGrid(date, stepDeg) {
   const longitudes = listAxisValues(180, stepDeg)
 
   function computeRow(lat) {
-    const cells = longitudes.map((lon) => {
-      const localNoonMs = computeMeanNoon(dateStartMs, lon)
-      return computeCell(interpolant, conjunction, createSite({ lat, lon }), localNoonMs)
-    })
+    const sites = longitudes.map((lon) => createSite({ lat, lon }))
+    const cells = findRowSunsets(interpolant, sites, dateStartMs, stepDeg).map((sunset, index) =>
+      computeCell(interpolant, conjunction, sites[index], sunset)
+    )
     return {
-      qValues: cells.map(({ q, marginDeg }) => (marginDeg > 0 ? q : NaN)),
-      extendedQValues: cells.map(({ q }) => q),
-      marginsDeg: cells.map(({ marginDeg }) => marginDeg),
+      qValues: cells.map((cell) => (hasCategory(cell) ? cell.q : NaN)),
+      extendedQValues: cells.map((cell) => cell.q),
+      horizonMarginsDeg: cells.map((cell) => cell.horizonMarginDeg),
+      conjunctionMarginsDeg: cells.map((cell) => cell.conjunctionMarginDeg),
     }
   }
 

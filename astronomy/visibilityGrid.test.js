@@ -16,6 +16,7 @@ test.each([
   ['the next evening', '2027-02-07'],
   ['full moon at the highest declination', '2024-12-15'],
   ['last quarter at the highest declination', '2024-09-24'],
+  ['the equinox, when sunset shifts fastest', '2027-09-23'],
   ['the first supported date', '1900-01-01'],
   ['the last supported date', '2100-12-31'],
 ])('every cell agrees with computeVisibility on %s', (_, date) => {
@@ -31,24 +32,26 @@ test.each([
 })
 
 describe('a row that crosses into category none', () => {
-  const { qValues, extendedQValues, marginsDeg } = createVisibilityGrid('2027-02-06', 2).computeRow(
-    20
-  )
+  const row = createVisibilityGrid('2027-02-06', 2).computeRow(20)
 
-  function computeMaxStep(values) {
-    return Math.max(...values.slice(1).map((value, index) => Math.abs(value - values[index])))
-  }
+  test('has two positive margins exactly where it has a category', () => {
+    const hasCategory = row.qValues.map(Number.isFinite)
 
-  test('has a positive margin exactly where it has a category', () => {
-    expect(new Set(qValues.map(Number.isNaN))).toEqual(new Set([true, false]))
-    expect(marginsDeg.map((marginDeg) => marginDeg <= 0)).toEqual(qValues.map(Number.isNaN))
+    expect(new Set(hasCategory)).toEqual(new Set([true, false]))
+    expect(
+      row.horizonMarginsDeg.map(
+        (marginDeg, index) => marginDeg > 0 && row.conjunctionMarginsDeg[index] > 0
+      )
+    ).toEqual(hasCategory)
   })
 
-  test('has extended q values without a step', () => {
-    expect(computeMaxStep(extendedQValues)).toBeLessThan(0.02)
-  })
+  test.each([
+    ['extendedQValues', 0.02],
+    ['horizonMarginsDeg', 0.2],
+    ['conjunctionMarginsDeg', 2.1],
+  ])('has %s that change by less than %p between cells', (field, maxChange) => {
+    const changes = row[field].slice(1).map((value, index) => Math.abs(value - row[field][index]))
 
-  test('has margins without a step', () => {
-    expect(computeMaxStep(marginsDeg)).toBeLessThan(2.1)
+    expect(Math.max(...changes)).toBeLessThan(maxChange)
   })
 })
