@@ -12,6 +12,10 @@ const MAX_CRESCENT_ILLUMINATION_PCT = 50
 /** A year and a month: every season, so that the search outlasts a polar day. */
 const MAX_SEARCHED_LUNATION_COUNT = 13
 
+function isEasyEvening({ category }) {
+  return EASY_CATEGORIES.includes(category)
+}
+
 /** The evenings from `startDate` up to the first one in category A or B, or to first quarter. */
 function listCrescentEvenings(place, startDate) {
   const evenings = []
@@ -19,45 +23,43 @@ function listCrescentEvenings(place, startDate) {
     const evening = computeEvening(place, date)
     if (evening.illumPct > MAX_CRESCENT_ILLUMINATION_PCT) return evenings
     evenings.push(evening)
-    if (EASY_CATEGORIES.includes(evening.category)) return evenings
+    if (isEasyEvening(evening)) return evenings
   }
 }
 
-/** Yields each lunation that `listLunations` can return, computing it only on demand. */
+/** Returns the lunation with the `date` that orders and names it. */
+function computeLunation(place, conjunction, hijriAdjust) {
+  const conjunctionDate = getLocalDate(conjunction, place.timeZone)
+  const evenings = listCrescentEvenings(place, conjunctionDate)
+  const firstCrescent = evenings.find(({ category }) => isVisibleCategory(category)) ?? null
+  const firstEasyEvening =
+    evenings.find((evening) => isEasyEvening(evening) && evening.date <= MAX_DATE) ?? null
+  const date = firstCrescent?.date ?? conjunctionDate
+  const hijriMonth = findNearestHijriMonthStart(date, hijriAdjust)
+  return { date, lunation: { conjunction, hijriMonth, firstCrescent, firstEasyEvening } }
+}
+
+/** Yields the lunations from `fromDate` to MAX_DATE, computing each only on demand. */
 function* generateLunations(place, fromDate, hijriAdjust) {
-  const fromMs = getLocalNoonMs(fromDate, place.timeZone)
-  for (
-    let conjunction = findPreviousNewMoon(fromMs);
-    ;
-    conjunction = findNextNewMoon(conjunction)
-  ) {
-    const conjunctionDate = getLocalDate(conjunction, place.timeZone)
-    const evenings = listCrescentEvenings(place, conjunctionDate)
-    const firstCrescent = evenings.find(({ category }) => isVisibleCategory(category)) ?? null
-    const firstEasyEvening =
-      evenings.find(
-        ({ category, date }) => EASY_CATEGORIES.includes(category) && date <= MAX_DATE
-      ) ?? null
-    const date = firstCrescent?.date ?? conjunctionDate
+  let conjunction = findPreviousNewMoon(getLocalNoonMs(fromDate, place.timeZone))
+  while (true) {
+    const { date, lunation } = computeLunation(place, conjunction, hijriAdjust)
     if (date > MAX_DATE) return
-    if (date < fromDate) continue
-    const hijriMonth = findNearestHijriMonthStart(date, hijriAdjust)
-    yield { conjunction, hijriMonth, firstCrescent, firstEasyEvening }
+    if (date >= fromDate) yield lunation
+    conjunction = findNextNewMoon(conjunction)
   }
 }
 
 /**
- * Returns `count` lunations, or fewer at MAX_DATE, starting with the first whose first crescent
+ * Returns `count` (1 or more) lunations, or fewer at MAX_DATE, from the first whose first crescent
  * (or conjunction, if it has none) is on or after `fromDate`. `firstEasyEvening` is the first in
  * category A or B, and may be `firstCrescent` itself. At high latitudes either can be null.
  */
 export function listLunations(place, fromDate, count, hijriAdjust) {
   const lunations = []
-  const generator = generateLunations(place, fromDate, hijriAdjust)
-  while (lunations.length < count) {
-    const { done, value } = generator.next()
-    if (done) break
-    lunations.push(value)
+  for (const lunation of generateLunations(place, fromDate, hijriAdjust)) {
+    lunations.push(lunation)
+    if (lunations.length >= count) break
   }
   return lunations
 }
