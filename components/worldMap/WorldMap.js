@@ -21,7 +21,6 @@ export function WorldMap({
   scene,
   width,
   height,
-  maxLat = 90,
   focus,
   zoomAnchor,
   label,
@@ -30,7 +29,7 @@ export function WorldMap({
 }) {
   const { t } = useTranslation()
   const isRtl = useIsRtl()
-  const frame = useMemo(() => ({ width, height, maxLat }), [width, height, maxLat])
+  const frame = useMemo(() => ({ width, height }), [width, height])
   const { viewport, settledViewport, gesture, zoomBy } = useMapViewport({ frame, focus, onPress })
 
   const picture = useDerivedValue(() => {

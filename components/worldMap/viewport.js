@@ -1,6 +1,6 @@
-// The map's projection and its visible part. A frame is `{ width, height, maxLat }`: the size in
-// points, and the latitude at which the map ends north and south. A viewport is the position at the
-// centre of the frame and a magnification, `{ lat, lon, zoom }`; at zoom 1 the world fits.
+// The map's projection and its visible part. A frame is `{ width, height }` in points. A viewport is
+// the position at the centre of the frame and a magnification, `{ lat, lon, zoom }`; at zoom 1 the
+// world fits the frame's width.
 
 /** Equirectangular, true to shape at 37.5° of latitude: 1 / cos 37.5°. */
 const LATITUDE_STRETCH = 1.26
@@ -14,9 +14,9 @@ function clamp(value, min, max) {
   return Math.min(max, Math.max(min, value))
 }
 
-/** The height at which the whole map, from `-maxLat` to `maxLat`, fills `width`. */
-export function computeMapHeight(width, maxLat) {
-  return Math.round((width * LATITUDE_STRETCH * maxLat) / 180)
+/** The height at which the whole world fills `width`. */
+export function computeMapHeight(width) {
+  return Math.round((width * LATITUDE_STRETCH) / 2)
 }
 
 /** Points per degree of longitude (`x`) and of latitude (`y`). */
@@ -40,7 +40,7 @@ export function unprojectPoint(frame, viewport, { x, y }) {
   'worklet'
   const scale = computeScale(frame, viewport.zoom)
   return {
-    lat: clamp(viewport.lat - (y - frame.height / 2) / scale.y, -frame.maxLat, frame.maxLat),
+    lat: clamp(viewport.lat - (y - frame.height / 2) / scale.y, -90, 90),
     lon: clamp(viewport.lon + (x - frame.width / 2) / scale.x, -180, 180),
   }
 }
@@ -55,7 +55,7 @@ export function clampViewport(frame, viewport) {
   'worklet'
   const zoom = clamp(viewport.zoom, MIN_ZOOM, MAX_ZOOM)
   const scale = computeScale(frame, zoom)
-  const maxLat = Math.max(0, frame.maxLat - frame.height / 2 / scale.y)
+  const maxLat = Math.max(0, 90 - frame.height / 2 / scale.y)
   const maxLon = Math.max(0, 180 - frame.width / 2 / scale.x)
   return {
     lat: clamp(viewport.lat, -maxLat, maxLat),
