@@ -1,0 +1,29 @@
+import { searchCities } from './citySearch'
+import { readCoordinates } from './coordinates'
+import { normalizeSearchText } from './searchText'
+import { normalizeTypedText } from './typedNumbers'
+
+function searchSavedPlaces(text, savedPlaces) {
+  const query = normalizeSearchText(text)
+  // A name may be all punctuation or emoji, which leaves no words to compare.
+  if (query === '') return savedPlaces.filter((place) => place.name.includes(text.trim()))
+  const words = query.split(' ')
+  return savedPlaces.filter((place) => {
+    const name = normalizeSearchText(place.name)
+    return words.every((word) => name.includes(word))
+  })
+}
+
+/**
+ * Everything that the search field's `text` can mean: `{ savedPlaces, cities, coordinates }`.
+ * `coordinates` is the result of `readCoordinates`, or null for text without a digit or a link.
+ */
+export function searchPlaces(text, savedPlaces, language) {
+  const mayBeCoordinates = /\d|:\/\//.test(normalizeTypedText(text))
+  const coordinates = mayBeCoordinates ? readCoordinates(text, language) : null
+  return {
+    savedPlaces: searchSavedPlaces(text, savedPlaces),
+    cities: coordinates?.position ? [] : searchCities(text, language),
+    coordinates,
+  }
+}
