@@ -1,0 +1,56 @@
+import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useCreatePinDraft } from '../../hooks/useCreatePinDraft'
+import { createCityDraft } from '../../utils/placeDrafts'
+import { searchPlaces } from '../../utils/placeSearch'
+import { SearchField } from './SearchField'
+import { SearchResults } from './SearchResults'
+
+/** The search field over `children`, which stay mounted under the results so that the map keeps its state. */
+export function PlaceSearch({ query, savedPlaces, onQueryChange, onSelect, children }) {
+  const { t, i18n } = useTranslation()
+  const { language } = i18n
+  const createPinDraft = useCreatePinDraft()
+  const results = useMemo(
+    () => (query.trim() === '' ? null : searchPlaces(query, savedPlaces, language)),
+    [language, query, savedPlaces]
+  )
+
+  const selectPosition = (position) => onSelect(createPinDraft(position))
+  const selectCity = (city) => onSelect(createCityDraft(city))
+
+  function selectFirstResult() {
+    if (!results) return
+    if (results.coordinates?.position) selectPosition(results.coordinates.position)
+    else if (results.savedPlaces.length > 0) onSelect(results.savedPlaces[0])
+    else if (results.cities.length > 0) selectCity(results.cities[0])
+  }
+
+  return (
+    <>
+      <SearchField
+        className='px-4 pb-2.5 pt-1'
+        label={t('places.search.label')}
+        placeholder={t('places.search.placeholder')}
+        value={query}
+        onChangeText={onQueryChange}
+        onSubmitEditing={selectFirstResult}
+      />
+      <View className='flex-1'>
+        <View aria-hidden={results !== null} className='flex-1'>
+          {children}
+        </View>
+        {results && (
+          <SearchResults
+            results={results}
+            onSelectPosition={selectPosition}
+            onSelectPlace={onSelect}
+            onSelectCity={selectCity}
+            onClose={() => onQueryChange('')}
+          />
+        )}
+      </View>
+    </>
+  )
+}

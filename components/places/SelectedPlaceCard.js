@@ -1,0 +1,61 @@
+import { View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
+import { useNow } from '../../hooks/useNow'
+import { formatPreciseCoordinates, formatTimeZone } from '../../localization/placeText'
+import { colors } from '../theme'
+import { AppText } from '../ui/AppText'
+import { Icon } from '../ui/Icon'
+import { Row } from '../ui/Row'
+import { Section } from '../ui/Section'
+
+function CardHeading({ icon, title, subtitle }) {
+  return (
+    <View accessible aria-live='polite' className='flex-row items-center gap-3 px-4 py-3'>
+      <Icon name={icon} size={22} color={colors.accentText} />
+      <View className='flex-1'>
+        <AppText variant='heading'>{title}</AppText>
+        <AppText variant='hint' isTabular>
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  )
+}
+
+/** The place under the pin, or an invitation while `place` is null. */
+export function SelectedPlaceCard({ place, onEditTimeZone, onEditElevation }) {
+  const formatters = useFormatters()
+  const { t, formatElevation } = formatters
+  const nowMs = useNow()
+
+  if (!place) {
+    return (
+      <Section>
+        <CardHeading
+          icon='location-outline'
+          title={t('places.noSelectionTitle')}
+          subtitle={t('places.noSelection')}
+        />
+      </Section>
+    )
+  }
+  return (
+    <Section>
+      <CardHeading
+        icon={place.isCurrent ? 'navigate' : 'location'}
+        title={place.name}
+        subtitle={formatPreciseCoordinates(place, formatters)}
+      />
+      <Row
+        label={t('places.timeZone')}
+        value={formatTimeZone(place.timeZone, nowMs, formatters)}
+        onPress={onEditTimeZone}
+      />
+      <Row
+        label={t('places.elevation')}
+        value={formatElevation(place.elevationM)}
+        onPress={onEditElevation}
+      />
+    </Section>
+  )
+}

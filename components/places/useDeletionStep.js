@@ -1,0 +1,137 @@
+import { useState } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+import { useAppStore, useSetting, useStoreApi } from '../../hooks/useAppStore'
+import { useFormatters } from '../../hooks/useFormatters'
+import { useNow } from '../../hooks/useNow'
+import {
+  selectLogsAtPlace,
+  selectPendingRemindersAtPlace,
+  selectSavedPlaces,
+} from '../../store/selectors'
+import { AppText } from '../ui/AppText'
+import { Button } from '../ui/Button'
+import { ButtonRow } from '../ui/ButtonRow'
+import { Notice } from '../ui/Notice'
+import { Row } from '../ui/Row'
+import { Section } from '../ui/Section'
+import { showToast } from '../ui/Toast'
+
+/** The active place and the saved ones, except `placeId`. */
+function selectOtherPlaces(state, placeId) {
+  const places = new Set([state.places[state.appState.activePlaceId], ...selectSavedPlaces(state)])
+  return [...places].filter((place) => place && place.id !== placeId)
+}
+
+/**
+ * The `Dialog` props for the present step of deleting `place`. While logs use it, the deletion is
+ * refused, and the user can reassign or delete them; the confirmation follows.
+ */
+export function useDeletionStep(place, { onCancel, onDeleted }) {
+  const { t, formatCoordinates } = useFormatters()
+  const { deleteLogsAtPlace, deletePlace, reassignLogs } = useStoreApi().getState()
+  const nowMs = useNow()
+  const logCount = useAppStore((state) => selectLogsAtPlace(state, place.id).length)
+  const reminderCount = useAppStore(
+    (state) => selectPendingRemindersAtPlace(state, place.id, nowMs).length
+  )
+  const otherPlaces = useAppStore(useShallow((state) => selectOtherPlaces(state, place.id)))
+  const isActive = useSetting('activePlaceId') === place.id
+  const [logChoice, setLogChoice] = useState(null)
+  const [logOutcome, setLogOutcome] = useState(null)
+  const { name } = place
+
+  function reassignTo(otherPlace) {
+    setLogOutcome(t('places.deletion.reassigned', { count: logCount, name: otherPlace.name }))
+    reassignLogs(place.id, otherPlace.id)
+  }
+
+  function confirmLogDeletion() {
+    setLogOutcome(t('places.deletion.logsDeleted', { count: logCount }))
+    deleteLogsAtPlace(place.id)
+  }
+
+  function confirmPlaceDeletion() {
+    onDeleted()
+    showToast(t('places.deletion.deleted', { name }), 'success')
+    deletePlace(place.id)
+  }
+
+  const backButton = (
+    <Button variant='secondary' title={t('common.back')} onPress={() => setLogChoice(null)} />
+  )
+  const cancelButton = <Button variant='secondary' title={t('common.cancel')} onPress={onCancel} />
+
+  if (logCount === 0) {
+    return {
+      title: t('places.deletion.title', { name }),
+      message: t(isActive ? 'places.deletion.activeMessage' : 'places.deletion.message'),
+      children: (
+        <>
+          {logOutcome && <Notice tone='success' message={logOutcome} />}
+          {reminderCount > 0 && (
+            <Notice message={t('places.deletion.reminders', { count: reminderCount })} />
+          )}
+        </>
+      ),
+      actions: (
+        <ButtonRow>
+          {cancelButton}
+          <Button variant='danger' title={t('common.delete')} onPress={confirmPlaceDeletion} />
+        </ButtonRow>
+      ),
+    }
+  }
+  if (logChoice === 'reassign') {
+    return {
+      title: t('places.deletion.reassign'),
+      message: t('places.deletion.reassignMessage'),
+      children: (
+        <Section>
+          {otherPlaces.map((otherPlace) => (
+            <Row
+              key={otherPlace.id}
+              label={otherPlace.name}
+              hint={formatCoordinates(otherPlace)}
+              onPress={() => reassignTo(otherPlace)}
+            />
+          ))}
+        </Section>
+      ),
+      actions: backButton,
+    }
+  }
+  if (logChoice === 'delete') {
+    return {
+      title: t('places.deletion.deleteLogsTitle', { count: logCount }),
+      message: t('places.deletion.deleteLogsMessage'),
+      actions: (
+        <ButtonRow>
+          {backButton}
+          <Button variant='danger' title={t('common.delete')} onPress={confirmLogDeletion} />
+        </ButtonRow>
+      ),
+    }
+  }
+  return {
+    title: t('places.deletion.refusedTitle', { name }),
+    message: t('places.deletion.refused', { count: logCount }),
+    children: (
+      <>
+        {otherPlaces.length === 0 && (
+          <AppText variant='hint'>{t('places.deletion.noOtherPlace')}</AppText>
+        )}
+        <Button
+          title={t('places.deletion.reassign')}
+          isDisabled={otherPlaces.length === 0}
+          onPress={() => setLogChoice('reassign')}
+        />
+        <Button
+          variant='danger'
+          title={t('places.deletion.deleteLogs')}
+          onPress={() => setLogChoice('delete')}
+        />
+      </>
+    ),
+    actions: cancelButton,
+  }
+}
