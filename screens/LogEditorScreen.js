@@ -1,3 +1,122 @@
-export function LogEditorScreen() {
-  return null
+import { useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, View } from 'react-native'
+import { CapturesSection } from '../components/log/CapturesSection'
+import { DeleteLogButton } from '../components/log/DeleteLogButton'
+import { ObservationSection } from '../components/log/ObservationSection'
+import { REPORT_DETAIL_FIELDS, ReportDetailsSection } from '../components/log/ReportDetailsSection'
+import { StoredCapturesDialog } from '../components/log/StoredCapturesDialog'
+import { WhenAndWhereSection } from '../components/log/WhenAndWhereSection'
+import { Button } from '../components/ui/Button'
+import { ButtonRow } from '../components/ui/ButtonRow'
+import { StackScreen } from '../components/ui/StackScreen'
+import { showToast } from '../components/ui/Toast'
+import { UnsavedChangesGuard } from '../components/ui/UnsavedChangesGuard'
+import { useLogForm } from '../hooks/useLogForm'
+import { attachCapture } from '../store/forms/logDraft'
+
+/** The fields that can be invalid in each section, from the top of the screen. */
+const SECTION_FIELDS = {
+  whenAndWhere: ['observedAt'],
+  observation: ['result', 'optics', 'notes'],
+  details: REPORT_DETAIL_FIELDS,
+}
+
+export function LogEditorScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation()
+  const form = useLogForm(params)
+  const { draft, hasChanges, isStored } = form
+  const scrollRef = useRef(null)
+  const sectionOffsetsRef = useRef({})
+  const [areDetailsExpanded, setAreDetailsExpanded] = useState(false)
+  const [isChoosingCapture, setIsChoosingCapture] = useState(false)
+  const [isClosing, setIsClosing] = useState(false)
+
+  // Closing waits for a render, in which the guard is released.
+  useEffect(() => {
+    if (!isClosing) return
+    if (params.captureId) navigation.navigate('Tabs', { screen: 'Log' }, { pop: true })
+    else navigation.goBack()
+  }, [isClosing, navigation, params.captureId])
+
+  function storeSectionOffset(sectionName, { nativeEvent }) {
+    sectionOffsetsRef.current[sectionName] = nativeEvent.layout.y
+  }
+
+  function revealErrors(errors) {
+    const sectionNames = Object.keys(SECTION_FIELDS).filter((name) =>
+      SECTION_FIELDS[name].some((field) => errors[field])
+    )
+    if (sectionNames.includes('details')) setAreDetailsExpanded(true)
+    scrollRef.current.scrollTo({ y: sectionOffsetsRef.current[sectionNames[0]] })
+    showToast(t('log.errors.summary'), 'error')
+  }
+
+  function submitForm(onSaved) {
+    Keyboard.dismiss()
+    const errors = form.saveDraft()
+    if (errors) revealErrors(errors)
+    else onSaved()
+  }
+
+  function closeAfterSave() {
+    // The toast of a failed write comes later, and replaces this one.
+    showToast(t('log.saved'), 'success')
+    setIsClosing(true)
+  }
+
+  function attachStoredCapture(capture) {
+    setIsChoosingCapture(false)
+    form.setDraft(attachCapture(draft, capture.id))
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant='secondary'
+        title={t(isStored && !hasChanges ? 'log.report' : 'log.saveAndReport')}
+        onPress={() => submitForm(() => navigation.navigate('Report', { logId: draft.id }))}
+      />
+      <Button title={t('common.save')} onPress={() => submitForm(closeAfterSave)} />
+    </ButtonRow>
+  )
+
+  return (
+    <>
+      <StackScreen
+        title={t(params.logId ? 'log.edit' : 'log.new')}
+        scrollRef={scrollRef}
+        footer={footer}
+      >
+        <View onLayout={(event) => storeSectionOffset('whenAndWhere', event)}>
+          <WhenAndWhereSection form={form} />
+        </View>
+        <View onLayout={(event) => storeSectionOffset('observation', event)}>
+          <ObservationSection form={form} />
+        </View>
+        <View onLayout={(event) => storeSectionOffset('details', event)}>
+          <ReportDetailsSection
+            form={form}
+            isExpanded={areDetailsExpanded}
+            onToggle={() => setAreDetailsExpanded(!areDetailsExpanded)}
+          />
+        </View>
+        <CapturesSection form={form} onAdd={() => setIsChoosingCapture(true)} />
+        {isStored && (
+          <View className='pt-3'>
+            <DeleteLogButton logId={draft.id} onDeleted={() => setIsClosing(true)} />
+          </View>
+        )}
+      </StackScreen>
+      {/* Outside the scroll view, within which a list cannot virtualise. */}
+      {isChoosingCapture && (
+        <StoredCapturesDialog
+          draft={draft}
+          onAttach={attachStoredCapture}
+          onClose={() => setIsChoosingCapture(false)}
+        />
+      )}
+      <UnsavedChangesGuard hasChanges={hasChanges && !isClosing} />
+    </>
+  )
 }

@@ -20,11 +20,9 @@ export function isSighting({ result }) {
   return result === 'naked_eye' || result === 'optics'
 }
 
-/** `observedAt`, followed by the optional instants that `log` has. */
-export function listLogTimes(log) {
-  return [log.observedAt, ...SIGHTING_TIME_FIELDS.map((field) => log[field])].filter(
-    Number.isFinite
-  )
+/** The earliest instant at which a sighting `log` saw the Moon. */
+export function getFirstSeenTime({ observedAt, firstSeenOpticsAt, firstSeenEyeAt }) {
+  return Math.min(observedAt, firstSeenOpticsAt ?? Infinity, firstSeenEyeAt ?? Infinity)
 }
 
 /**
@@ -45,7 +43,9 @@ export function findConflictAtTime(place, timeMs) {
 /** The first conflict among the instants at which `log` claims a sighting, or null. */
 export function findSightingConflict(log, place) {
   if (!isSighting(log) || place.isMissing) return null
-  const conflicts = listLogTimes(log).map((timeMs) => findConflictAtTime(place, timeMs))
+  const conflicts = ['observedAt', ...SIGHTING_TIME_FIELDS]
+    .filter((field) => Number.isFinite(log[field]))
+    .map((field) => findConflictAtTime(place, log[field]))
   return conflicts.find(Boolean) ?? null
 }
 

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react'
 import { useNavigation, useNavigationState } from '@react-navigation/native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
+import { formatPlaceName } from '../../localization/logText'
 import { selectLogsNewestFirst } from '../../store/selectors'
 import { findLogsOfCaptureEvening } from '../../utils/logs'
 import { Button } from '../ui/Button'
@@ -12,7 +13,8 @@ import { ChoiceDialog } from './ChoiceDialog'
  * evening. Renders nothing above an open Log Editor, where a second editor would undo the first.
  */
 export function AttachToLogButton({ capture }) {
-  const { t, formatClockTime } = useFormatters()
+  const formatters = useFormatters()
+  const { t, formatClockTime } = formatters
   const navigation = useNavigation()
   const isEditorOpen = useNavigationState(({ routes }) =>
     routes.some((route) => route.name === 'LogEditor')
@@ -31,12 +33,15 @@ export function AttachToLogButton({ capture }) {
   }
 
   function createLogChoice(log) {
-    const { name, timeZone } = places[log.placeId]
+    const place = places[log.placeId]
     return {
       key: log.id,
       icon: 'journal-outline',
       label: t(`log.results.${log.result}`),
-      hint: t('log.timeAndPlace', { time: formatClockTime(log.observedAt, timeZone), place: name }),
+      hint: t('log.timeAndPlace', {
+        time: formatClockTime(log.observedAt, place.timeZone),
+        place: formatPlaceName(place, formatters),
+      }),
       onPress: () => openEditor(log.id),
     }
   }
