@@ -26,6 +26,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation()
   const form = useLogForm(params)
   const { draft, hasChanges, isStored } = form
+  const isAttaching = Boolean(params.captureId)
   const scrollRef = useRef(null)
   const sectionOffsetsRef = useRef({})
   const [areDetailsExpanded, setAreDetailsExpanded] = useState(false)
@@ -35,9 +36,9 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   // Closing waits for a render, in which the guard is released.
   useEffect(() => {
     if (!isClosing) return
-    if (params.captureId) navigation.navigate('Tabs', { screen: 'Log' }, { pop: true })
+    if (isAttaching) navigation.navigate('Tabs', { screen: 'Log' }, { pop: true })
     else navigation.goBack()
-  }, [isClosing, navigation, params.captureId])
+  }, [isAttaching, isClosing, navigation])
 
   function storeSectionOffset(sectionName, { nativeEvent }) {
     sectionOffsetsRef.current[sectionName] = nativeEvent.layout.y
@@ -70,6 +71,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
     form.setDraft(attachCapture(draft, capture.id))
   }
 
+  const capturesSection = <CapturesSection form={form} onAdd={() => setIsChoosingCapture(true)} />
   const footer = (
     <ButtonRow>
       <Button
@@ -88,6 +90,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
         scrollRef={scrollRef}
         footer={footer}
       >
+        {isAttaching && capturesSection}
         <View onLayout={(event) => storeSectionOffset('whenAndWhere', event)}>
           <WhenAndWhereSection form={form} />
         </View>
@@ -101,7 +104,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
             onToggle={() => setAreDetailsExpanded(!areDetailsExpanded)}
           />
         </View>
-        <CapturesSection form={form} onAdd={() => setIsChoosingCapture(true)} />
+        {!isAttaching && capturesSection}
         {isStored && (
           <View className='pt-3'>
             <DeleteLogButton logId={draft.id} onDeleted={() => setIsClosing(true)} />

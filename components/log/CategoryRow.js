@@ -30,7 +30,7 @@ export function CategoryRow({ draft: { id, observedAt }, place }) {
       <Row
         leading={<CategoryBadge category={category} size={32} />}
         label={getHeadline()}
-        hint={t('log.computedFor', { date: formatDate(evening.date) })}
+        hint={t('log.forecastFor', { date: formatDate(evening.date) })}
       />
     </View>
   )

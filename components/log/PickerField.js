@@ -83,6 +83,7 @@ function DropdownPicker({ label, items, selectedValue, onValueChange }) {
         minHeight: TOUCH_TARGET_SIZE,
         marginHorizontal: 8,
         borderWidth: 0,
+        outlineStyle: 'solid',
         outlineWidth: 0,
         color: getTextColor(selectedValue),
       }}

@@ -23,7 +23,7 @@ export default {
     witnessCount: 'Number of witnesses',
   },
   localTime: 'Local time, {{utcOffset}}',
-  computedFor: 'Computed for the evening of {{date}}',
+  forecastFor: 'Forecast for the evening of {{date}}',
   chooseResult: 'Choose a result',
   notesPlaceholder: 'Horizon, haze, the shape of the crescent…',
   results: {
@@ -53,7 +53,7 @@ export default {
   },
   conflictWarning: '{{conflict}} Check the date, time and place. You can still save this log.',
   errors: {
-    summary: 'Check what is marked in red.',
+    summary: 'Not saved yet. Check the marked fields.',
     future: 'This time is in the future. A log records what has already happened.',
     resultRequired: 'Choose what you saw.',
     opticRequired: '“Seen with optics” needs binoculars or a telescope.',
