@@ -8,9 +8,10 @@ import { useIsRtl } from '../../hooks/useIsRtl'
 import { IconButton } from '../ui/IconButton'
 import { drawMapScene } from './mapScene'
 import { useMapViewport } from './useMapViewport'
-import { MAX_ZOOM, MIN_ZOOM } from './viewport'
+import { MIN_ZOOM } from './viewport'
 
 const ZOOM_STEP = 2
+const DEFAULT_MAX_ZOOM = 64
 
 /**
  * Shows a `scene` of `createMapScene`, the whole world at first, and moves to the viewport `focus`
@@ -21,6 +22,7 @@ export function WorldMap({
   scene,
   width,
   height,
+  maxZoom = DEFAULT_MAX_ZOOM,
   focus,
   zoomAnchor,
   label,
@@ -29,7 +31,7 @@ export function WorldMap({
 }) {
   const { t } = useTranslation()
   const isRtl = useIsRtl()
-  const frame = useMemo(() => ({ width, height }), [width, height])
+  const frame = useMemo(() => ({ width, height, maxZoom }), [width, height, maxZoom])
   const { viewport, settledViewport, gesture, zoomBy } = useMapViewport({ frame, focus, onPress })
 
   const picture = useDerivedValue(() => {
@@ -56,7 +58,7 @@ export function WorldMap({
           variant='toolbar'
           icon='add'
           label={t('places.map.zoomIn')}
-          isDisabled={settledViewport.zoom >= MAX_ZOOM}
+          isDisabled={settledViewport.zoom >= maxZoom}
           onPress={() => zoomBy(ZOOM_STEP, zoomAnchor)}
         />
         <IconButton

@@ -1,12 +1,11 @@
-// The map's projection and its visible part. A frame is `{ width, height }` in points. A viewport is
-// the position at the centre of the frame and a magnification, `{ lat, lon, zoom }`; at zoom 1 the
-// world fits the frame's width.
+// The map's projection and its visible part. A frame is `{ width, height }` in points, with a
+// `maxZoom` if it can zoom. A viewport is the position at the centre of the frame and a
+// magnification, `{ lat, lon, zoom }`; at zoom 1 the world fits the frame's width.
 
 /** Equirectangular, true to shape at 37.5° of latitude: 1 / cos 37.5°. */
 const LATITUDE_STRETCH = 1.26
 
 export const MIN_ZOOM = 1
-export const MAX_ZOOM = 64
 export const WORLD_VIEWPORT = { lat: 0, lon: 0, zoom: MIN_ZOOM }
 
 function clamp(value, min, max) {
@@ -53,7 +52,7 @@ export function isInsideFrame(frame, { x, y }) {
 /** The nearest viewport that keeps the map's edges outside the frame, or else the map centred. */
 export function clampViewport(frame, viewport) {
   'worklet'
-  const zoom = clamp(viewport.zoom, MIN_ZOOM, MAX_ZOOM)
+  const zoom = clamp(viewport.zoom, MIN_ZOOM, frame.maxZoom)
   const scale = computeScale(frame, zoom)
   const maxLat = Math.max(0, 90 - frame.height / 2 / scale.y)
   const maxLon = Math.max(0, 180 - frame.width / 2 / scale.x)
@@ -78,7 +77,7 @@ export function panViewport(frame, viewport, changeX, changeY) {
 /** Magnifies by `factor`, keeping the position under `focalPoint` where it is. */
 export function zoomViewport(frame, viewport, factor, focalPoint) {
   'worklet'
-  const zoomed = { ...viewport, zoom: clamp(viewport.zoom * factor, MIN_ZOOM, MAX_ZOOM) }
+  const zoomed = { ...viewport, zoom: clamp(viewport.zoom * factor, MIN_ZOOM, frame.maxZoom) }
   const movedPoint = projectPosition(frame, zoomed, unprojectPoint(frame, viewport, focalPoint))
   return panViewport(frame, zoomed, focalPoint.x - movedPoint.x, focalPoint.y - movedPoint.y)
 }
