@@ -1,16 +1,13 @@
 import { useAppStore } from '../../hooks/useAppStore'
 import { useBackup } from '../../hooks/useBackup'
 import { useFormatters } from '../../hooks/useFormatters'
-import { BACKUP_MIME_TYPE, getErrorCode } from '../../store/backup/backupFormat'
+import { getErrorCode } from '../../store/backup/backupFormat'
 import { selectStoredRecords } from '../../store/selectors'
-import { Button } from '../ui/Button'
-import { ButtonRow } from '../ui/ButtonRow'
-import { Dialog } from '../ui/Dialog'
 import { Notice } from '../ui/Notice'
-import { useShare } from '../ui/useShare'
 import { formatLimits } from './formatLimits'
 import { ItemList, LISTED_COLLECTIONS } from './ItemList'
 import { ProgressBar } from './ProgressBar'
+import { StepDialog } from './StepDialog'
 
 function BackupContents() {
   const { t, formatNumber } = useFormatters()
@@ -30,43 +27,41 @@ function BackupContents() {
   )
 }
 
-/** Writes a backup as it opens. It stays open under the share sheet, which iOS requires. */
+/** Writes a backup as it opens. */
 export function BackupDialog({ onClose }) {
   const formatters = useFormatters()
   const { t } = formatters
-  const { progress, uri, error } = useBackup()
-  const { shareFile } = useShare()
-  const closeTitle = t(uri || error ? 'common.close' : 'common.cancel')
-  const closeButton = <Button variant='secondary' title={closeTitle} onPress={onClose} />
+  const { progress, uri, error, shareStatus, shareBackup } = useBackup()
 
   if (error) {
     const message = t(`backup.backUpErrors.${getErrorCode(error)}`, formatLimits(formatters))
     return (
-      <Dialog title={t('backup.backUpFailedTitle')} actions={closeButton} onClose={onClose}>
+      <StepDialog
+        title={t('backup.backUpFailedTitle')}
+        closeTitle={t('common.close')}
+        onClose={onClose}
+      >
         <Notice tone='error' message={message} />
-      </Dialog>
+      </StepDialog>
     )
   }
   if (!uri) {
     return (
-      <Dialog title={t('backup.writing')} actions={closeButton} onClose={onClose}>
+      <StepDialog title={t('backup.writing')} closeTitle={t('common.cancel')} onClose={onClose}>
         <ProgressBar label={t('backup.writing')} progress={progress} />
-      </Dialog>
+      </StepDialog>
     )
   }
   return (
-    <Dialog
+    <StepDialog
       title={t('backup.readyTitle')}
       message={t('backup.readyMessage')}
-      actions={
-        <ButtonRow>
-          {closeButton}
-          <Button title={t('backup.share')} onPress={() => shareFile(uri, BACKUP_MIME_TYPE)} />
-        </ButtonRow>
-      }
+      closeTitle={t('common.close')}
+      action={{ title: t('backup.share'), isBusy: shareStatus === 'sharing', onPress: shareBackup }}
       onClose={onClose}
     >
+      {shareStatus === 'failed' && <Notice tone='error' message={t('common.shareFailed')} />}
       <BackupContents />
-    </Dialog>
+    </StepDialog>
   )
 }

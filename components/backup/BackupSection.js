@@ -16,11 +16,13 @@ export function BackupSection() {
     <>
       <Section title={t('backup.title')} hint={t('backup.limits', formatLimits(formatters))}>
         <Row
+          icon='archive-outline'
           label={t('backup.backUp')}
           hint={t('backup.backUpHint')}
           onPress={() => setOpenDialog('backup')}
         />
         <Row
+          icon='download-outline'
           label={t('backup.restore')}
           hint={t('backup.restoreHint')}
           onPress={() => setOpenDialog('restore')}

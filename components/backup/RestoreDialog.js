@@ -3,18 +3,14 @@ import { useRestore } from '../../hooks/useRestore'
 import { useServices } from '../../hooks/useServices'
 import { getErrorCode } from '../../store/backup/backupFormat'
 import { getLocalDate } from '../../utils/localTime'
-import { Button } from '../ui/Button'
-import { ButtonRow } from '../ui/ButtonRow'
-import { Dialog } from '../ui/Dialog'
 import { Notice } from '../ui/Notice'
 import { showToast } from '../ui/Toast'
 import { formatLimits } from './formatLimits'
 import { ProgressBar } from './ProgressBar'
 import { RestorePreview } from './RestorePreview'
+import { StepDialog } from './StepDialog'
 
-const ignoreClose = () => {}
-
-/** Returns the dialog's `title`, `message`, `content`, `closeTitle` and `action` for a phase. */
+/** Returns the props of `StepDialog` for the current phase. */
 function describePhase(restore, formatters, timeZone) {
   const { phase, progress, backup, preview, error } = restore
   const { t, formatDate } = formatters
@@ -28,7 +24,7 @@ function describePhase(restore, formatters, timeZone) {
     case 'checking':
     case 'restoring': {
       const title = t(`backup.${phase}`)
-      return { title, content: <ProgressBar label={title} progress={progress} /> }
+      return { title, children: <ProgressBar label={title} progress={progress} /> }
     }
     case 'preview': {
       const dateOptions = { hasWeekday: false, hasYear: true, isLong: true }
@@ -40,7 +36,7 @@ function describePhase(restore, formatters, timeZone) {
       return {
         title: t('backup.previewTitle'),
         message: t('backup.previewMessage', { date }),
-        content: <RestorePreview preview={preview} />,
+        children: <RestorePreview preview={preview} />,
         action: { title: t('backup.confirm'), onPress: restore.confirmRestore },
       }
     }
@@ -51,7 +47,7 @@ function describePhase(restore, formatters, timeZone) {
         title: t(
           code === 'saveIncomplete' ? 'backup.restoreIncompleteTitle' : 'backup.restoreFailedTitle'
         ),
-        content: <Notice tone='error' message={message} />,
+        children: <Notice tone='error' message={message} />,
         closeTitle: t('common.close'),
         action: chooseAction,
       }
@@ -65,7 +61,6 @@ function describePhase(restore, formatters, timeZone) {
   }
 }
 
-/** One dialog for every step, since iOS cannot present a modal or a picker while another closes. */
 export function RestoreDialog({ onClose }) {
   const formatters = useFormatters()
   const { t } = formatters
@@ -74,32 +69,12 @@ export function RestoreDialog({ onClose }) {
     onClose()
     showToast(t('backup.restored'), 'success')
   })
-  const { title, message, content, closeTitle, action } = describePhase(
-    restore,
-    formatters,
-    clock.getTimeZone()
-  )
-  const canClose = restore.phase !== 'restoring'
 
   return (
-    <Dialog
-      title={title}
-      message={message}
-      actions={
-        canClose && (
-          <ButtonRow>
-            <Button
-              variant='secondary'
-              title={closeTitle ?? t('common.cancel')}
-              onPress={onClose}
-            />
-            {action && <Button {...action} />}
-          </ButtonRow>
-        )
-      }
-      onClose={canClose ? onClose : ignoreClose}
-    >
-      {content}
-    </Dialog>
+    <StepDialog
+      closeTitle={t('common.cancel')}
+      onClose={restore.phase === 'restoring' ? undefined : onClose}
+      {...describePhase(restore, formatters, clock.getTimeZone())}
+    />
   )
 }
