@@ -1,0 +1,50 @@
+import { View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
+import { describeQMargin, formatQ } from '../../localization/detailsText'
+import { describeEvening, listEveningStats } from '../../localization/eveningText'
+import { AppText } from '../ui/AppText'
+import { CategoryBadge } from '../ui/CategoryBadge'
+import { Panel } from '../ui/Panel'
+import { StatStrip } from '../ui/StatStrip'
+import { drawQScale, Q_SCALE_HEIGHT } from './drawQScale'
+import { PanelDrawing } from './PanelDrawing'
+
+function QScale({ evening }) {
+  const formatters = useFormatters()
+  const { q, category } = evening
+  return (
+    <View className='gap-1'>
+      <PanelDrawing
+        draw={drawQScale}
+        subject={evening}
+        height={Q_SCALE_HEIGHT}
+        label={formatters.t('details.scale.picture', { q: formatQ(q, formatters), category })}
+      />
+      <AppText variant='hint' className='px-4 text-center'>
+        {describeQMargin(q, formatters)}
+      </AppText>
+    </View>
+  )
+}
+
+/** Yallop's verdict, and on a new crescent evening where its q lies on the scale. */
+export function SummaryPanel({ place, evening }) {
+  const formatters = useFormatters()
+  const { headline, detail } = describeEvening(place, evening, formatters)
+
+  return (
+    <Panel className='gap-3 py-4'>
+      <View accessible className='flex-row items-center gap-3 px-4'>
+        <CategoryBadge category={evening.category} size={44} />
+        <View className='flex-1'>
+          <AppText variant='heading'>{headline}</AppText>
+          <AppText variant='hint'>{detail}</AppText>
+        </View>
+      </View>
+      {evening.visibilityStatus === 'new_crescent' && <QScale evening={evening} />}
+      <View className='mx-4 border-t border-hairline pt-3'>
+        <StatStrip stats={listEveningStats(evening, formatters)} />
+      </View>
+    </Panel>
+  )
+}

@@ -1,0 +1,95 @@
+import { View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
+import { formatSunsetOffset } from '../../localization/detailsText'
+import { applyOpacity, colors } from '../theme'
+import { AppText } from '../ui/AppText'
+import { Section } from '../ui/Section'
+import { drawViewingPath, VIEWING_PATH_HEIGHT } from './drawViewingPath'
+import { PanelDrawing } from './PanelDrawing'
+import { TableHeader, TableRow } from './Table'
+
+const BEST_TIME_SURFACE_COLOR = applyOpacity(colors.accent, 0.1)
+
+function StepRow({ step, columns, timeZone, date }) {
+  const formatters = useFormatters()
+  const { t, formatTime, formatDayShift, formatAngle, formatAzimuth } = formatters
+  const isBestTime = step.event === 'bestTime'
+  const color = isBestTime ? colors.accentText : colors.text
+  const time = formatTime(step.timeMs, timeZone)
+  const notes = [
+    step.event && t(`details.events.${step.event}`),
+    formatDayShift(step.timeMs, timeZone, date),
+  ].filter(Boolean)
+  const values = [
+    step.event === 'moonset' ? t('details.horizon') : formatAngle(step.altitudeDeg),
+    formatSunsetOffset(step.sunsetOffsetDeg, formatters),
+    formatAzimuth(step.azimuthDeg),
+  ]
+
+  return (
+    <TableRow
+      columns={columns}
+      values={values}
+      color={color}
+      surfaceColor={isBestTime ? BEST_TIME_SURFACE_COLOR : undefined}
+      name={[time, ...notes].join(t('format.listSeparator'))}
+      leading={
+        <>
+          <AppText isTabular weight='semibold' color={color}>
+            {time}
+          </AppText>
+          {notes.map((note) => (
+            <AppText key={note} variant='hint'>
+              {note}
+            </AppText>
+          ))}
+        </>
+      }
+    />
+  )
+}
+
+/** Where to look at steps from sunset to moonset, relative to the sunset point. */
+export function ViewingSection({ details }) {
+  const { t, formatEveningTime, formatAzimuth, formatCompassPointName } = useFormatters()
+  const { steps, sunsetAzimuthDeg } = details.viewing
+  const { timeZone } = details.place
+  const { date } = details.evening
+  const columns = [
+    { title: t('details.steps.height'), widthClass: 'w-[23%]' },
+    { title: t('details.steps.side'), widthClass: 'w-[30%]' },
+    { title: t('details.steps.bearing'), widthClass: 'w-[21%]' },
+  ]
+
+  return (
+    <Section
+      title={t('details.steps.title')}
+      hint={t('details.steps.hint', {
+        azimuth: formatAzimuth(sunsetAzimuthDeg),
+        compassPoint: formatCompassPointName(sunsetAzimuthDeg),
+      })}
+    >
+      <PanelDrawing
+        draw={drawViewingPath}
+        subject={details}
+        height={VIEWING_PATH_HEIGHT}
+        label={t('details.steps.picture', {
+          startTime: formatEveningTime(steps[0].timeMs, timeZone, date),
+          endTime: formatEveningTime(steps.at(-1).timeMs, timeZone, date),
+        })}
+      />
+      <View className='pb-2 pt-1'>
+        <TableHeader title={t('details.steps.time')} columns={columns} />
+        {steps.map((step) => (
+          <StepRow
+            key={step.event ?? step.timeMs}
+            step={step}
+            columns={columns}
+            timeZone={timeZone}
+            date={date}
+          />
+        ))}
+      </View>
+    </Section>
+  )
+}

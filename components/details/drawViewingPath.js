@@ -1,0 +1,119 @@
+// The Moon's path over the horizon, at one scale in altitude and azimuth, with its steps timed.
+import { Skia } from '@shopify/react-native-skia'
+import { drawMoonPhase } from '../drawing/drawMoonPhase'
+import { createFillPaint, createStrokePaint } from '../drawing/paints'
+import { createLabelLayer } from '../plan/createLabelLayer'
+import { drawSky } from '../plan/drawHorizonBackdrop'
+import { applyOpacity, colors } from '../theme'
+
+export const VIEWING_PATH_HEIGHT = 210
+
+const GROUND_HEIGHT = 26
+const TOP_INSET = 24
+const SIDE_INSET = 56
+const MIN_SPAN_DEG = 4
+const MIN_GRID_SPACING = 36
+const GRID_STEPS_DEG = [1, 2, 5, 10, 15, 30, 45, 90]
+const MOON_RADIUS = 11
+const DOT_RADIUS = 3
+const SUN_RADIUS = 7
+const LABEL_GAP = 6
+const TWILIGHT_SUN_ALTITUDE_DEG = -7
+
+function createView(track, width, height) {
+  const horizonY = height - GROUND_HEIGHT
+  const offsetsDeg = [0, ...track.map(({ sunsetOffsetDeg }) => sunsetOffsetDeg)]
+  const minOffsetDeg = Math.min(...offsetsDeg)
+  const maxOffsetDeg = Math.max(...offsetsDeg)
+  const maxAltitudeDeg = Math.max(MIN_SPAN_DEG, ...track.map(({ altitudeDeg }) => altitudeDeg))
+  const scale = Math.min(
+    (horizonY - TOP_INSET) / maxAltitudeDeg,
+    (width - 2 * SIDE_INSET) / (maxOffsetDeg - minOffsetDeg)
+  )
+  const project = ({ sunsetOffsetDeg, altitudeDeg }) => ({
+    x: width / 2 + (sunsetOffsetDeg - (minOffsetDeg + maxOffsetDeg) / 2) * scale,
+    y: horizonY - Math.max(0, altitudeDeg) * scale,
+  })
+  return { width, horizonY, scale, project }
+}
+
+function drawAltitudeGrid(canvas, labels, { width, horizonY, scale }, { formatDegrees }) {
+  const stepDeg = GRID_STEPS_DEG.find((step) => step * scale >= MIN_GRID_SPACING) ?? 90
+  const paint = createStrokePaint(colors.hairline, 1)
+  const maxAltitudeDeg = Math.min(90, (horizonY - TOP_INSET) / scale)
+  for (let altitudeDeg = stepDeg; altitudeDeg <= maxAltitudeDeg; altitudeDeg += stepDeg) {
+    const y = horizonY - altitudeDeg * scale
+    canvas.drawLine(0, y, width, y, paint)
+    labels.addLabel(formatDegrees(altitudeDeg), { size: 11, hasShadow: true }, [
+      { x: 16, y: y - 1, anchorX: 0, anchorY: 1 },
+    ])
+  }
+}
+
+function drawGround(canvas, labels, { width, horizonY, project }, { t }) {
+  const { x } = project({ sunsetOffsetDeg: 0, altitudeDeg: 0 })
+  canvas.drawLine(x, 0, x, horizonY, createStrokePaint(applyOpacity(colors.sun, 0.4), 1, [1, 5]))
+  canvas.drawCircle(x, horizonY, SUN_RADIUS, createFillPaint(colors.sun))
+  canvas.drawRect(Skia.XYWHRect(0, horizonY, width, GROUND_HEIGHT), createFillPaint(colors.ground))
+  const y = horizonY + GROUND_HEIGHT / 2
+  labels.addLabel(
+    t('details.steps.sunsetPoint'),
+    { size: 11, color: colors.sun },
+    [0.5, 0.8, 0.2].map((anchorX) => ({ x, y, anchorX, anchorY: 0.5 }))
+  )
+}
+
+/** The step with the Moon's picture comes first, and the round times last. */
+function sortByImportance(steps, mainStep) {
+  const otherSteps = steps.filter((step) => step !== mainStep)
+  return [
+    mainStep,
+    ...otherSteps.filter(({ event }) => event !== null),
+    ...otherSteps.filter(({ event }) => event === null),
+  ]
+}
+
+function drawSteps(canvas, labels, { viewing, appearance, place }, view, { formatTime }) {
+  const mainStep = viewing.steps.find(({ event }) => event === 'bestTime') ?? viewing.steps[0]
+  const marks = sortByImportance(viewing.steps, mainStep).map((step) => ({
+    ...view.project(step),
+    timeMs: step.timeMs,
+    isMain: step === mainStep,
+    radius: step === mainStep ? MOON_RADIUS : DOT_RADIUS,
+  }))
+  for (const mark of marks) labels.reserveCircle(mark, mark.radius)
+
+  for (const { x, y, timeMs, isMain, radius } of marks) {
+    if (isMain) drawMoonPhase(canvas, { ...appearance, x, y, radius })
+    else canvas.drawCircle(x, y, radius, createFillPaint(colors.text))
+
+    const gap = radius + LABEL_GAP
+    const labelY = Math.min(y, view.horizonY - 2 * LABEL_GAP)
+    labels.addLabel(
+      formatTime(timeMs, place.timeZone),
+      { size: isMain ? 13 : 11, weight: 'semibold', hasShadow: true },
+      [
+        { x: x + gap, y: labelY, anchorX: 0, anchorY: 0.5 },
+        { x: x - gap, y: labelY, anchorX: 1, anchorY: 0.5 },
+        { x, y: y - gap, anchorX: 0.5, anchorY: 1 },
+      ]
+    )
+  }
+}
+
+/** `details` is a result of `computeEveningDetails` whose `viewing` is not null. */
+export function drawViewingPath(canvas, details, { width, height, createLabel, formatters }) {
+  const { track } = details.viewing
+  const view = createView(track, width, height)
+  const labels = createLabelLayer(createLabel, width)
+
+  drawSky(canvas, { sun: { sunsetOffsetDeg: 0, altitudeDeg: TWILIGHT_SUN_ALTITUDE_DEG } }, view)
+  drawAltitudeGrid(canvas, labels, view, formatters)
+  drawGround(canvas, labels, view, formatters)
+  canvas.drawPath(
+    Skia.Path.Polygon(track.map(view.project), false),
+    createStrokePaint(applyOpacity(colors.text, 0.5), 1.2, [3, 4])
+  )
+  drawSteps(canvas, labels, details, view, formatters)
+  labels.draw(canvas)
+}
