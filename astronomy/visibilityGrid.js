@@ -10,7 +10,7 @@ import { BEFORE_CONJUNCTION_WINDOW_MS, SEARCH_WINDOW_MS } from './visibility'
 import { computeBestTime, computeYallop } from './yallop'
 
 /** Within this latitude the Sun and the Moon set every day. */
-const MAX_LATITUDE_DEG = 60
+export const MAX_LATITUDE_DEG = 60
 
 /** The first sunset comes 3 hours after the date begins in UTC, and the last moonset 56 after. */
 const INTERPOLANT_CENTER_OFFSET_MS = 30 * HOUR_MS

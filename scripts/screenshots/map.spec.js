@@ -1,0 +1,36 @@
+import { expect, test } from '../../e2e/appFixture'
+import { buildPlace, LONDON, MAKKAH, TROMSO } from '../../tests/records'
+
+const APIA = buildPlace({ name: 'Apia', lat: -13.83, lon: -171.76, timeZone: 'Pacific/Apia' })
+
+const SCENES = [
+  ['crescent', MAKKAH, '2027-02-07'],
+  ['conjunction-day', MAKKAH, '2027-03-08'],
+  ['mid-month', MAKKAH, '2027-08-20'],
+  ['late-crescent', LONDON, '2026-10-13'],
+  ['polar', TROMSO, '2027-06-05'],
+  ['date-line', APIA, '2027-02-07'],
+  ['1900', MAKKAH, '1900-01-02'],
+  ['2100', MAKKAH, '2100-12-31'],
+]
+
+async function openMap(app, page, place, planDate) {
+  await app.open({ places: [place], appState: { planDate } })
+  await app.press(app.t('plan.visibilityMap'))
+  await expect(page.getByRole('button', { name: app.t('map.share') })).toBeEnabled()
+}
+
+for (const [name, place, planDate] of SCENES) {
+  test(`map: ${name}`, async ({ app, page }) => {
+    await openMap(app, page, place, planDate)
+    await app.saveScreenshot(`map-${name}`)
+  })
+}
+
+test('map: zoomed and tapped', async ({ app, page }) => {
+  await openMap(app, page, MAKKAH, '2027-02-07')
+  await app.press(app.t('places.map.zoomIn'))
+  await app.press(app.t('places.map.zoomIn'))
+  await page.getByTestId('band-map').click({ position: { x: 290, y: 90 } })
+  await app.saveScreenshot('map-zoomed')
+})
