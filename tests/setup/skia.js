@@ -1,10 +1,6 @@
 // Skia runs for real on CanvasKit, so tests can read the pixels of a rendered image.
 import '@shopify/react-native-skia/jestSetup'
 
-// CanvasKit loads outside the test's realm, and checks colours with `instanceof Float32Array`.
-const canvasKitColor = global.CanvasKit.Color(0, 0, 0)
-global.Float32Array = canvasKitColor.constructor
-
 // Jest turns an asset into a number, so the fonts are read from disk instead.
 jest.mock('../../components/drawing/loadFontProvider', () => {
   const { readFileSync } = require('node:fs')
