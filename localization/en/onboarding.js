@@ -3,6 +3,5 @@ export default {
   offline: 'Works offline. No account.',
   useMyLocation: 'Use my location',
   pickOnMap: 'Pick on map',
-  locationDenied: 'Moonrim cannot use your location. Pick your place on the map instead.',
   moonDescription: 'A thin crescent Moon, its dark side lit by earthshine.',
 }
