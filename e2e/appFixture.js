@@ -10,6 +10,16 @@ const DRAWING_DELAY_MS = 700
 const PLAIN_SAFE_AREA = { top: 20, bottom: 0 }
 const MAX_PLAIN_PHONE_WIDTH = 375
 
+/** Runs in the page. Scrolls the view at its centre, and returns false if that is at its end. */
+function scrollToNextPage() {
+  let element = document.elementFromPoint(window.innerWidth / 2, window.innerHeight / 2)
+  while (element && getComputedStyle(element).overflowY !== 'auto') element = element.parentElement
+  if (!element) return false
+  const previousScrollTop = element.scrollTop
+  element.scrollTop += 0.9 * element.clientHeight
+  return element.scrollTop > previousScrollTop
+}
+
 function createApp({ page, deviceDefaults, outputDirectory }) {
   const language = deviceDefaults.languageCodes?.[0] ?? 'en'
 
@@ -41,6 +51,11 @@ function createApp({ page, deviceDefaults, outputDirectory }) {
     )
   }
 
+  async function saveScreenshot(name) {
+    await page.waitForTimeout(DRAWING_DELAY_MS)
+    await page.screenshot({ path: `${outputDirectory}/${name}.png` })
+  }
+
   return {
     t: createI18n(language).t,
     outputDirectory,
@@ -65,9 +80,14 @@ function createApp({ page, deviceDefaults, outputDirectory }) {
     setDeviceState: (changes) =>
       page.evaluate((state) => window.moonrimServices.device.setState(state), changes),
 
-    async saveScreenshot(name) {
-      await page.waitForTimeout(DRAWING_DELAY_MS)
-      await page.screenshot({ path: `${outputDirectory}/${name}.png` })
+    saveScreenshot,
+
+    /** Saves `name`, then `name-2` and so on for each further page of the screen's scroll view. */
+    async saveScrollingScreenshots(name) {
+      await saveScreenshot(name)
+      for (let pageNumber = 2; await page.evaluate(scrollToNextPage); pageNumber++) {
+        await saveScreenshot(`${name}-${pageNumber}`)
+      }
     },
   }
 }

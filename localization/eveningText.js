@@ -82,9 +82,11 @@ export function listEveningStats({ lagMin, ageHours, illumPct }, formatters) {
   ].filter(Boolean)
 }
 
-/** '21.42° N, 39.83° E · UTC+3' */
+/** '21.42° N, 39.83° E · UTC+3', without the coordinates when they are the place's name. */
 export function describePlacePosition(place, timeMs, { formatCoordinates, formatUtcOffset }) {
-  return `${formatCoordinates(place)} · ${formatUtcOffset(timeMs, place.timeZone)}`
+  const coordinates = formatCoordinates(place)
+  const utcOffset = formatUtcOffset(timeMs, place.timeZone)
+  return coordinates === place.name ? utcOffset : `${coordinates} · ${utcOffset}`
 }
 
 /** `venus` is a result of `findVenusNearMoon`. */

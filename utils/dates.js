@@ -10,6 +10,12 @@ export function isSupportedDate(date) {
   return date >= MIN_DATE && date <= MAX_DATE
 }
 
+/** The supported date nearest to `date`. */
+export function clampDate(date) {
+  if (date < MIN_DATE) return MIN_DATE
+  return date > MAX_DATE ? MAX_DATE : date
+}
+
 /** Returns `{ year, month, day }`, with `month` counted from 1. */
 export function splitDate(date) {
   const [year, month, day] = date.split('-').map(Number)

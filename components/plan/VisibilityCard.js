@@ -62,6 +62,7 @@ export function VisibilityCard({ place, evening, crescentName, onOpenDetails }) 
   // The whole card takes a tap, while a screen reader reads its parts and finds the chevron.
   return (
     <Pressable
+      testID='visibility-card'
       accessible={false}
       tabIndex={-1}
       className={`${PANEL_CLASS} gap-2.5 px-4 py-3.5`}

@@ -10,6 +10,7 @@ const VARIANTS = {
   heading: { sizeClass: 'text-heading', weight: 'semibold', color: colors.text },
   body: { sizeClass: 'text-body', weight: 'regular', color: colors.text },
   hint: { sizeClass: 'text-hint', weight: 'regular', color: colors.textSecondary },
+  caption: { sizeClass: 'text-label', weight: 'regular', color: colors.textSecondary },
   label: { sizeClass: 'text-label uppercase', weight: 'semibold', color: colors.textSecondary },
 }
 

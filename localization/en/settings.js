@@ -65,7 +65,10 @@ export default {
         use: 'The series for the Moon, the Sun and the planets',
       },
       geonames: { name: 'GeoNames', use: 'Cities, under the CC BY 4.0 licence' },
-      nasa: { name: 'NASA Lunar Reconnaissance Orbiter', use: 'The map of the Moon' },
+      nasa: {
+        name: 'NASA Lunar Reconnaissance Orbiter',
+        use: 'The maps of the Moon’s surface and relief',
+      },
       naturalEarth: { name: 'Natural Earth', use: 'The land outline' },
       magneticModel: {
         name: 'World Magnetic Model',

@@ -35,14 +35,12 @@ for (const [name, [place, planDate]] of Object.entries(EVENINGS)) {
   })
 }
 
-test('plan: longest text', async ({ app, page }) => {
+test('plan: longest text', async ({ app }) => {
   await app.open({
     places: [LONG_NAMED_PLACE],
     appState: { planDate: '2026-11-21', use24h: false, angleUnit: 'minutes' },
   })
-  await app.saveScreenshot('plan-longest-text')
-  await page.getByText(app.t('common.hijriEstimate')).scrollIntoViewIfNeeded()
-  await app.saveScreenshot('plan-actions')
+  await app.saveScrollingScreenshots('plan-longest-text')
 })
 
 test('plan: date picker', async ({ app }) => {
