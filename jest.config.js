@@ -28,6 +28,7 @@ function createNativeProject(platform) {
     testEnvironment: 'node',
     setupFiles: ['<rootDir>/tests/setup/canvasKit.js', 'react-native-gesture-handler/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/tests/setup/nativeModules.js'],
+    transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/setup/emptyModule.js' },
     transformIgnorePatterns,
   }
