@@ -1,6 +1,10 @@
-import { getWeekday, splitDate } from '../utils/dates'
+import { getWeekday, MINUTE_MS, splitDate } from '../utils/dates'
 import { convertToHijri } from '../utils/hijri'
-import { getLocalTime, getUtcOffsetMinutes, roundToMinute } from '../utils/localTime'
+import { getLocalTime, getUtcOffsetMinutes } from '../utils/localTime'
+
+// Added before the wall clock is truncated. Rounding the instant instead would be wrong in a zone
+// whose historical offset has seconds.
+const ROUNDING_OFFSET_MS = MINUTE_MS / 2
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0')
@@ -68,7 +72,7 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
 
   /** `formatTime` as `{ digits, period }`, for a large time whose period is set smaller. */
   function formatTimeParts(timeMs, timeZone) {
-    return formatHourMinuteParts(getLocalTime(roundToMinute(timeMs), timeZone))
+    return formatHourMinuteParts(getLocalTime(timeMs + ROUNDING_OFFSET_MS, timeZone))
   }
 
   /** A reading of the clock: seconds are truncated, as on the phone's own clock. */
@@ -78,12 +82,12 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
 
   /** A computed event, rounded to the nearest minute. */
   function formatTime(timeMs, timeZone) {
-    return formatClockTime(roundToMinute(timeMs), timeZone)
+    return formatClockTime(timeMs + ROUNDING_OFFSET_MS, timeZone)
   }
 
   /** 'next day' or 'day before' for an event that is not on `date`, otherwise null. */
   function formatDayShift(timeMs, timeZone, date) {
-    const eventDate = getLocalTime(roundToMinute(timeMs), timeZone).date
+    const eventDate = getLocalTime(timeMs + ROUNDING_OFFSET_MS, timeZone).date
     if (eventDate === date) return null
     return t(eventDate > date ? 'format.nextDay' : 'format.previousDay')
   }
@@ -105,7 +109,7 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
   }
 
   function formatDateTime(timeMs, timeZone, options) {
-    return formatClockDateTime(roundToMinute(timeMs), timeZone, options)
+    return formatClockDateTime(timeMs + ROUNDING_OFFSET_MS, timeZone, options)
   }
 
   /** 'UTC+3', 'UTC−3:30' or 'UTC'. */

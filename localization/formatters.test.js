@@ -60,6 +60,10 @@ describe('times', () => {
     expect(formatters.formatTime(timeMs, 'Asia/Riyadh')).toBe('18:14')
   })
 
+  test("formatTime rounds the wall clock under Riyadh's former offset of 3:06:52", () => {
+    expect(formatters.formatTime(Date.parse('1930-01-01T02:53:08Z'), 'Asia/Riyadh')).toBe('06:00')
+  })
+
   test('formatClockTime truncates the seconds', () => {
     expect(formatters.formatClockTime(timeMs, 'Asia/Riyadh')).toBe('18:13')
   })
