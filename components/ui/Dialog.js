@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -39,7 +39,7 @@ export function Dialog({ title, message, actions, isScrollable = true, onClose, 
           accessible={false}
           tabIndex={-1}
           className='absolute inset-0'
-          onPress={onClose}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         />
         <View
           pointerEvents='box-none'

@@ -75,6 +75,7 @@ export function TextField({
           style={{
             color: colors.text,
             fontFamily: getFontFamily('regular', isRtl),
+            outlineStyle: 'solid',
             outlineWidth: 0,
             textAlign: isInputRtl ? 'right' : 'left',
             verticalAlign: props.multiline ? 'top' : 'middle',
