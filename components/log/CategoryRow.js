@@ -1,5 +1,4 @@
 import { useMemo } from 'react'
-import { View } from 'react-native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { describeEvening } from '../../localization/eveningText'
@@ -26,12 +25,10 @@ export function CategoryRow({ draft: { id, observedAt }, place }) {
   }
 
   return (
-    <View className='py-1'>
-      <Row
-        leading={<CategoryBadge category={category} size={32} />}
-        label={getHeadline()}
-        hint={t('log.forecastFor', { date: formatDate(evening.date) })}
-      />
-    </View>
+    <Row
+      leading={<CategoryBadge category={category} size={24} />}
+      label={getHeadline()}
+      hint={t('log.forecastFor', { date: formatDate(evening.date, { hasWeekday: false }) })}
+    />
   )
 }

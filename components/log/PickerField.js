@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { Picker } from '@react-native-picker/picker'
 import { Keyboard, Platform, View } from 'react-native'
 import { useIsRtl } from '../../hooks/useIsRtl'
+import { useServices } from '../../hooks/useServices'
 import { getFontFamily } from '../fonts'
 import { colors, TOUCH_TARGET_SIZE, typeScale } from '../theme'
 import { AppText } from '../ui/AppText'
@@ -19,8 +20,7 @@ function getTextColor(value) {
 }
 
 /** The iOS picker is a wheel that cannot close, so a button shows the choice and unfolds it. */
-function WheelPicker({ label, items, selectedValue, onValueChange }) {
-  const fontFamily = getFontFamily('regular', useIsRtl())
+function WheelPicker({ label, items, fontFamily, fontScale, selectedValue, onValueChange }) {
   const [isOpen, setIsOpen] = useState(false)
   const selectedLabel = items.find((item) => item.value === selectedValue).label
 
@@ -53,7 +53,7 @@ function WheelPicker({ label, items, selectedValue, onValueChange }) {
             height: WHEEL_HEIGHT,
             color: colors.text,
             fontFamily,
-            fontSize: HEADING_FONT_SIZE,
+            fontSize: HEADING_FONT_SIZE * fontScale,
           }}
         >
           {items.map((item) => (
@@ -65,11 +65,10 @@ function WheelPicker({ label, items, selectedValue, onValueChange }) {
   )
 }
 
-function DropdownPicker({ label, items, selectedValue, onValueChange }) {
+function DropdownPicker({ label, items, fontFamily, fontScale, selectedValue, onValueChange }) {
   const textStyle = {
     backgroundColor: colors.control,
-    fontFamily: getFontFamily('regular', useIsRtl()),
-    fontSize: BODY_FONT_SIZE,
+    fontFamily,
   }
   return (
     <Picker
@@ -86,13 +85,15 @@ function DropdownPicker({ label, items, selectedValue, onValueChange }) {
         outlineStyle: 'solid',
         outlineWidth: 0,
         color: getTextColor(selectedValue),
+        fontSize: BODY_FONT_SIZE * fontScale,
       }}
     >
       {items.map((item) => (
         <Picker.Item
           key={item.value}
           {...item}
-          style={{ ...textStyle, color: getTextColor(item.value) }}
+          // Android scales the size of an item by itself.
+          style={{ ...textStyle, color: getTextColor(item.value), fontSize: BODY_FONT_SIZE }}
         />
       ))}
     </Picker>
@@ -106,6 +107,8 @@ const PlatformPicker = Platform.OS === 'ios' ? WheelPicker : DropdownPicker
  * `placeholder` is shown while `value` is null.
  */
 export function PickerField({ label, options, value, placeholder, error, onChange }) {
+  const fontFamily = getFontFamily('regular', useIsRtl())
+  const fontScale = useServices().accessibility.getFontScale()
   // The placeholder stays in the list: removing it would shift the rows of a wheel that is turning.
   const items = placeholder
     ? [{ value: PLACEHOLDER_VALUE, label: placeholder }, ...options]
@@ -121,6 +124,8 @@ export function PickerField({ label, options, value, placeholder, error, onChang
         <PlatformPicker
           label={label}
           items={items}
+          fontFamily={fontFamily}
+          fontScale={fontScale}
           selectedValue={value ?? PLACEHOLDER_VALUE}
           onValueChange={(itemValue) =>
             onChange(itemValue === PLACEHOLDER_VALUE ? null : itemValue)

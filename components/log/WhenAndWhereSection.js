@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useToday } from '../../hooks/useNow'
 import { formatPlaceName } from '../../localization/logText'
@@ -13,6 +12,23 @@ import { Section } from '../ui/Section'
 import { CategoryRow } from './CategoryRow'
 import { ClockTimeDialog } from './ClockTimeDialog'
 import { PlaceDialog } from './PlaceDialog'
+
+/** A row that leads with its `value`. The icon stands for `label`, which screen readers say. */
+function FieldRow({ label, value, hint, error, ...props }) {
+  const { t } = useFormatters()
+  return (
+    <>
+      <Row
+        aria-label={[label, value, hint].filter(Boolean).join(t('format.listSeparator'))}
+        label={value}
+        labelColor={error && colors.danger}
+        hint={hint}
+        {...props}
+      />
+      <FieldError message={error} className='px-4 pb-3' />
+    </>
+  )
+}
 
 export function WhenAndWhereSection({ form: { draft, place, errors, setDraft } }) {
   const formatters = useFormatters()
@@ -32,25 +48,26 @@ export function WhenAndWhereSection({ form: { draft, place, errors, setDraft } }
   return (
     <>
       <Section title={t('log.sections.whenAndWhere')}>
-        <Row
+        <FieldRow
+          icon='calendar-outline'
           label={t('log.fields.date')}
-          hint={formatHijriDate(date, { hasYear: true })}
           value={formatDate(date, { hasYear: true })}
+          hint={formatHijriDate(date, { hasYear: true })}
           onPress={() => setDialogName('date')}
         />
-        <View>
-          <Row
-            label={t('log.fields.time')}
-            hint={t('log.localTime', { utcOffset: formatUtcOffset(draft.observedAt, timeZone) })}
-            value={formatClockTime(draft.observedAt, timeZone)}
-            valueColor={errors.observedAt && colors.danger}
-            onPress={() => setDialogName('time')}
-          />
-          <FieldError message={errors.observedAt && t(errors.observedAt)} className='px-4 pb-3' />
-        </View>
-        <Row
+        <FieldRow
+          icon='time-outline'
+          label={t('log.fields.time')}
+          value={formatClockTime(draft.observedAt, timeZone)}
+          hint={t('log.localTime', { utcOffset: formatUtcOffset(draft.observedAt, timeZone) })}
+          error={errors.observedAt && t(errors.observedAt)}
+          onPress={() => setDialogName('time')}
+        />
+        <FieldRow
+          icon='location-outline'
           label={t('log.fields.place')}
           value={formatPlaceName(place, formatters)}
+          hint={!place.isMissing && formatters.formatCoordinates(place)}
           onPress={() => setDialogName('place')}
         />
         {!place.isMissing && <CategoryRow draft={draft} place={place} />}
