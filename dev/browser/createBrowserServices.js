@@ -5,6 +5,7 @@ import { subscribeToField } from '../fakes/device'
 import { createFakePhotos } from '../fakes/photos'
 import { createFakeSharing } from '../fakes/sharing'
 import { createFakeStorage } from '../fakes/storage'
+import { addSampleData } from '../sampleData'
 import { createBrowserFiles } from './browserFiles'
 import { loadDeviceState, persistDeviceState, startClock } from './deviceState'
 import { downloadFile } from './download'
@@ -45,6 +46,11 @@ export async function createBrowserServices() {
     await restartApp()
   }
 
+  async function loadSampleData() {
+    await addSampleData(services)
+    await restartApp()
+  }
+
   const services = {
     ...fakes,
     // Sequential ids would repeat after a reload.
@@ -53,7 +59,7 @@ export async function createBrowserServices() {
     files,
     photos: createFakePhotos(device, files),
     sharing: createFakeSharing(device, files),
-    simulator: { restartApp, resetDevice },
+    simulator: { restartApp, resetDevice, loadSampleData },
   }
 
   startClock(device)

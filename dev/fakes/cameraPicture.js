@@ -1,4 +1,6 @@
-import { ImageFormat, Skia } from '@shopify/react-native-skia'
+import { ImageFormat, Skia, TileMode } from '@shopify/react-native-skia'
+
+import { createFillPaint, createShaderPaint } from '../../components/drawing/paints'
 
 /** No part of the app draws in these colours, so a pixel test can tell the picture from overlays. */
 export const CAMERA_PICTURE_COLORS = {
@@ -16,25 +18,21 @@ const BUILDING_WIDTH = WIDTH / BUILDING_HEIGHTS.length
 const FLOOR_HEIGHT = 56
 const WINDOW_SIZE = 18
 
-function createPaint(color) {
-  const paint = Skia.Paint()
-  paint.setColor(Skia.Color(color))
-  return paint
-}
-
 function drawSky(canvas) {
-  canvas.drawPaint(createPaint(CAMERA_PICTURE_COLORS.zenith))
-  const paint = createPaint(CAMERA_PICTURE_COLORS.horizon)
-  const skyHeight = HEIGHT - Math.min(...BUILDING_HEIGHTS)
-  for (let y = 0; y < skyHeight; y += 1) {
-    paint.setAlphaf(y / skyHeight)
-    canvas.drawRect(Skia.XYWHRect(0, y, WIDTH, 1), paint)
-  }
+  const { zenith, horizon } = CAMERA_PICTURE_COLORS
+  const gradient = Skia.Shader.MakeLinearGradient(
+    Skia.Point(0, 0),
+    Skia.Point(0, HEIGHT - Math.min(...BUILDING_HEIGHTS)),
+    [Skia.Color(zenith), Skia.Color(horizon)],
+    null,
+    TileMode.Clamp
+  )
+  canvas.drawPaint(createShaderPaint(gradient))
 }
 
 function drawSkyline(canvas) {
-  const wallPaint = createPaint(CAMERA_PICTURE_COLORS.skyline)
-  const windowPaint = createPaint(CAMERA_PICTURE_COLORS.window)
+  const wallPaint = createFillPaint(CAMERA_PICTURE_COLORS.skyline)
+  const windowPaint = createFillPaint(CAMERA_PICTURE_COLORS.window)
   BUILDING_HEIGHTS.forEach((height, index) => {
     const left = index * BUILDING_WIDTH
     const top = HEIGHT - height

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../utils/dates'
 import { DEFAULT_DEVICE_SETTINGS } from '../fakes/device'
 import { DeviceSwitch, Row, Section, SelectRow } from './controls'
 import { formatDeviceTime } from './deviceTime'
+import { changeSystemSettings } from './systemSettings'
 
 const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm"
 const TIME_ZONES = Object.fromEntries(Intl.supportedValuesOf('timeZone').map((id) => [id, id]))
@@ -15,7 +16,7 @@ export function ClockSection({ device }) {
   const localTime = useStore(device, (state) =>
     formatDeviceTime(state.nowMs, timeZone, INPUT_FORMAT)
   )
-  const setTime = (nowMs) => device.setState({ nowMs })
+  const setTime = (nowMs) => changeSystemSettings(device, { nowMs })
 
   function handleTimeChange(event) {
     const time = DateTime.fromISO(event.target.value, { zone: timeZone })

@@ -17,6 +17,9 @@ export function ControlPanel({ services, sizeName, onSizeChange }) {
           <p>The app runs here on fake sensors and services.</p>
         </div>
         <div className='panel-buttons'>
+          <button className='panel-primary-button' onClick={simulator.loadSampleData}>
+            Load sample data
+          </button>
           <button onClick={simulator.restartApp}>Restart app</button>
           <button onClick={simulator.resetDevice}>Erase all</button>
         </div>

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand'
 
 import { Section, SelectRow } from './controls'
+import { changeSystemSettings } from './systemSettings'
 
 const PERMISSION_LABELS = {
   location: 'Location',
@@ -26,15 +27,12 @@ export function PermissionsSection({ device }) {
     return `${status}/${status === 'undetermined' ? answers[name] : status}`
   }
 
-  // A user changes a permission in system settings, so the app leaves the foreground and returns.
   function handleChange(name, option) {
     const [status, answer] = option.split('/')
-    device.setState({ isForeground: false })
-    device.setState({
+    changeSystemSettings(device, {
       permissions: { ...permissions, [name]: status },
       permissionAnswers: { ...answers, [name]: answer },
     })
-    setTimeout(() => device.setState({ isForeground: true }))
   }
 
   return (

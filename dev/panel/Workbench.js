@@ -6,18 +6,28 @@ import { PHONE_SIZES, PhoneFrame } from './PhoneFrame'
 import './panel.css'
 
 const MIN_DESKTOP_WIDTH_PX = 760
+const DEFAULT_SIZE_NAME = 'standard'
 
 export function isDesktopWindow() {
   return window.innerWidth >= MIN_DESKTOP_WIDTH_PX
 }
 
+/** The device state saves the insets, and each size has its own. */
+function findSizeName({ top }) {
+  const hasSameInset = (name) => PHONE_SIZES[name].safeAreaInsets.top === top
+  return Object.keys(PHONE_SIZES).find(hasSameInset) ?? DEFAULT_SIZE_NAME
+}
+
 /** The desktop page: the app in a phone frame, and a panel that drives the app's fake services. */
 export function Workbench() {
   const [services, setServices] = useState(null)
-  const [sizeName, setSizeName] = useState('standard')
+  const [sizeName, setSizeName] = useState(DEFAULT_SIZE_NAME)
 
   useEffect(() => {
-    const handleServices = (event) => setServices(event.detail)
+    function handleServices({ detail: newServices }) {
+      setServices(newServices)
+      setSizeName(findSizeName(newServices.device.getState().safeAreaInsets))
+    }
     window.addEventListener(SERVICES_EVENT, handleServices)
     return () => window.removeEventListener(SERVICES_EVENT, handleServices)
   }, [])
