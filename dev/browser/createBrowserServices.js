@@ -48,6 +48,8 @@ export async function createBrowserServices() {
 
   async function loadSampleData() {
     await addSampleData(services)
+    // A user who has a reminder has answered this prompt.
+    await services.notifications.requestPermission()
     await restartApp()
   }
 
