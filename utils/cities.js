@@ -32,12 +32,12 @@ function getCityPosition(index) {
 export function getCity(index, language) {
   const table = getCityTable()
   return {
-    index,
     name: table.translatedNames[language]?.[index] || table.names[index],
     country: table.countries[table.countryIndexes[index]].names[language],
     ...getCityPosition(index),
     elevationM: table.elevationsM[index],
     timeZone: table.timeZones[table.timeZoneIndexes[index]],
+    isDistrict: table.districtIndexes.has(index),
   }
 }
 

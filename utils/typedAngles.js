@@ -1,5 +1,5 @@
 // One latitude or longitude as people write it: '21,42', '-0.13', 'N 21° 25.35′', 'lon: 39:49:34'.
-import { normalizeTypedText } from './typedNumbers'
+import { normalizeTypedText, parseTypedNumber } from './typedNumbers'
 
 const MINUTES_PER_DEGREE = 60
 const MAX_DEGREES = { lat: 90, lon: 180 }
@@ -20,7 +20,7 @@ const AXIS_LABELS = {
 const WORD = '[a-z\\u0621-\\u064a]+'
 const NUMBER = '\\d+(?:[.,]\\d+)?|\\.\\d+'
 const LABEL_PATTERN = new RegExp(
-  `^"?(${Object.values(AXIS_LABELS).flat().join('|')})\\b\\.?"? ?[:=]? ?`
+  `^"?(${Object.values(AXIS_LABELS).flat().join('|')})(?![a-z])\\.?"? ?[:=]? ?`
 )
 const ANGLE_PATTERN = new RegExp(
   `^(?:(${WORD}) ?)?([+-])?(${NUMBER})` +
@@ -101,7 +101,12 @@ export function findAxisError(angle, axis) {
 export function readAngle(text, axis, language) {
   const angleText = normalizeAngleText(text)
   if (angleText === '') return { error: `${axis}Missing` }
-  const angle = matchAngle(angleText, language)
+  // Alone in a field, an unfinished '21.' or ',5' is unambiguous.
+  const numberText =
+    parseTypedNumber(angleText) === null
+      ? angleText
+      : angleText.replace(',', '.').replace(/\.$/, '')
+  const angle = matchAngle(numberText, language)
   if (!angle) return { error: 'notOneNumber' }
   const error = findAxisError(angle, axis)
   return error ? { error } : { angleDeg: angle.angleDeg, hasSign: angle.hasSign }

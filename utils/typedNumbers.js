@@ -5,7 +5,7 @@ const PERSIAN_ZERO = 0x06f0
 const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/
-const GROUPED_INTEGER_PATTERN = /^[+-]?[1-9]\d{0,2}([ ,.'’]\d{3})+$/
+const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}([ ,.'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/
 
 /** Gives ASCII digits, signs and separators, single spaces, and no invisible direction marks. */
 export function normalizeTypedText(text) {
@@ -38,7 +38,6 @@ export function parseTypedNumber(text) {
  */
 export function parseGroupedNumber(text) {
   const numberText = normalizeNumberText(text)
-  return GROUPED_INTEGER_PATTERN.test(numberText)
-    ? Number(numberText.replace(/[^\d-]/g, ''))
-    : parseTypedNumber(numberText)
+  const groupSeparator = numberText.match(GROUPED_PATTERN)?.[1]
+  return parseTypedNumber(groupSeparator ? numberText.replaceAll(groupSeparator, '') : numberText)
 }

@@ -42,13 +42,15 @@ export function PlaceSearch({ query, savedPlaces, onQueryChange, onSelect, child
           {children}
         </View>
         {results && (
-          <SearchResults
-            results={results}
-            onSelectPosition={selectPosition}
-            onSelectPlace={onSelect}
-            onSelectCity={selectCity}
-            onClose={() => onQueryChange('')}
-          />
+          <View className='absolute inset-0 bg-background'>
+            <SearchResults
+              results={results}
+              onSelectPosition={selectPosition}
+              onSelectPlace={onSelect}
+              onSelectCity={selectCity}
+              onClose={() => onQueryChange('')}
+            />
+          </View>
         )}
       </View>
     </>

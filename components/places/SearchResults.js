@@ -1,9 +1,8 @@
-import { StyleSheet } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatPreciseCoordinates } from '../../localization/placeText'
-import { colors, SCREEN_MARGIN } from '../theme'
+import { SCREEN_MARGIN } from '../theme'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Row } from '../ui/Row'
@@ -48,7 +47,7 @@ function NoResults({ coordinates, onClose }) {
   )
 }
 
-/** Covers its parent with the `results` of `searchPlaces`. */
+/** Lists the `results` of `searchPlaces`. */
 export function SearchResults({ results, onSelectPosition, onSelectPlace, onSelectCity, onClose }) {
   const formatters = useFormatters()
   const { t, formatCoordinates } = formatters
@@ -62,7 +61,6 @@ export function SearchResults({ results, onSelectPosition, onSelectPlace, onSele
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode='on-drag'
       indicatorStyle='white'
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_MARGIN,
         paddingBottom: insets.bottom + SCREEN_MARGIN,

@@ -25,7 +25,7 @@ function CardHeading({ icon, title, subtitle }) {
 /** The place under the pin, or an invitation while `place` is null. */
 export function SelectedPlaceCard({ place, onEditTimeZone, onEditElevation }) {
   const formatters = useFormatters()
-  const { t, formatElevation } = formatters
+  const { t, formatCoordinates, formatElevation } = formatters
   const nowMs = useNow()
 
   if (!place) {
@@ -39,12 +39,14 @@ export function SelectedPlaceCard({ place, onEditTimeZone, onEditElevation }) {
       </Section>
     )
   }
+  const coordinates = formatPreciseCoordinates(place, formatters)
+  const isUnnamed = place.name === formatCoordinates(place)
   return (
     <Section>
       <CardHeading
         icon={place.isCurrent ? 'navigate' : 'location'}
-        title={place.name}
-        subtitle={formatPreciseCoordinates(place, formatters)}
+        title={isUnnamed ? coordinates : place.name}
+        subtitle={isUnnamed ? t('places.noNearbyCity') : coordinates}
       />
       <Row
         label={t('places.timeZone')}

@@ -14,6 +14,8 @@ const PIN_OUTLINE_WIDTH = 3
 const MIN_LABEL_ZOOM = 3
 const MAX_CANDIDATE_COUNT = 120
 const LABEL_SPACING = { x: 84, y: 26 }
+/** Clear of the frame's edges, the zoom buttons and the offline notice. */
+const LABEL_INSETS = { top: 6, right: 32, bottom: 50, left: 72 }
 const LABEL_OFFSET_Y = 3
 const LABEL_STYLE = { size: 11, color: colors.textSoft, hasShadow: true }
 const CITY_DOT_RADIUS = 1.75
@@ -31,19 +33,25 @@ export function createPinSymbol({ lat, lon }) {
 
 /** The largest cities in view whose names do not collide. */
 function selectLabelledCities(frame, viewport, language) {
-  const { lat: north, lon: west } = unprojectPoint(frame, viewport, { x: 0, y: 0 })
-  const { lat: south, lon: east } = unprojectPoint(frame, viewport, {
-    x: frame.width,
-    y: frame.height,
+  const northWest = unprojectPoint(frame, viewport, { x: LABEL_INSETS.left, y: LABEL_INSETS.top })
+  const southEast = unprojectPoint(frame, viewport, {
+    x: frame.width - LABEL_INSETS.right,
+    y: frame.height - LABEL_INSETS.bottom,
   })
+  const bounds = {
+    north: northWest.lat,
+    west: northWest.lon,
+    south: southEast.lat,
+    east: southEast.lon,
+  }
   const labelledCities = []
-  for (const index of listCityIndexes({ south, north, west, east }).slice(0, MAX_CANDIDATE_COUNT)) {
+  for (const index of listCityIndexes(bounds).slice(0, MAX_CANDIDATE_COUNT)) {
     const city = getCity(index, language)
     const { x, y } = projectPosition(frame, viewport, city)
     const isColliding = labelledCities.some(
       (other) => Math.abs(other.x - x) < LABEL_SPACING.x && Math.abs(other.y - y) < LABEL_SPACING.y
     )
-    if (!isColliding) labelledCities.push({ ...city, x, y })
+    if (!isColliding && !city.isDistrict) labelledCities.push({ ...city, x, y })
   }
   return labelledCities
 }

@@ -15,6 +15,7 @@ import { Notice } from '../ui/Notice'
 import { Row } from '../ui/Row'
 import { Section } from '../ui/Section'
 import { showToast } from '../ui/Toast'
+import { DelayedDeleteButton } from './DelayedDeleteButton'
 
 /** The active place and the saved ones, except `placeId`. */
 function selectOtherPlaces(state, placeId) {
@@ -38,11 +39,12 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
   const isActive = useSetting('activePlaceId') === place.id
   const [logChoice, setLogChoice] = useState(null)
   const [logOutcome, setLogOutcome] = useState(null)
+  const [targetPlace, setTargetPlace] = useState(null)
   const { name } = place
 
-  function reassignTo(otherPlace) {
-    setLogOutcome(t('places.deletion.reassigned', { count: logCount, name: otherPlace.name }))
-    reassignLogs(place.id, otherPlace.id)
+  function confirmReassignment() {
+    setLogOutcome(t('places.deletion.reassigned', { count: logCount, name: targetPlace.name }))
+    reassignLogs(place.id, targetPlace.id)
   }
 
   function confirmLogDeletion() {
@@ -76,7 +78,7 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
       actions: (
         <ButtonRow>
           {cancelButton}
-          <Button variant='danger' title={t('common.delete')} onPress={confirmPlaceDeletion} />
+          <DelayedDeleteButton key='place' onPress={confirmPlaceDeletion} />
         </ButtonRow>
       ),
     }
@@ -92,12 +94,25 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
               key={otherPlace.id}
               label={otherPlace.name}
               hint={formatCoordinates(otherPlace)}
-              onPress={() => reassignTo(otherPlace)}
+              role='radio'
+              aria-checked={otherPlace === targetPlace}
+              icon={otherPlace === targetPlace ? 'radio-button-on' : 'radio-button-off'}
+              trailingIcon={null}
+              onPress={() => setTargetPlace(otherPlace)}
             />
           ))}
         </Section>
       ),
-      actions: backButton,
+      actions: (
+        <ButtonRow>
+          {backButton}
+          <Button
+            title={t('places.deletion.confirmReassign')}
+            isDisabled={!targetPlace}
+            onPress={confirmReassignment}
+          />
+        </ButtonRow>
+      ),
     }
   }
   if (logChoice === 'delete') {
@@ -107,7 +122,7 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
       actions: (
         <ButtonRow>
           {backButton}
-          <Button variant='danger' title={t('common.delete')} onPress={confirmLogDeletion} />
+          <DelayedDeleteButton key='logs' onPress={confirmLogDeletion} />
         </ButtonRow>
       ),
     }

@@ -13,6 +13,7 @@ export default {
   detailsTitle: 'Time zone and elevation',
   noSelectionTitle: 'Where will you look from?',
   noSelection: 'Tap the map, or search for a city.',
+  noNearbyCity: 'No large city nearby',
   savedPlaces: 'Saved places',
   noSavedPlaces: 'Places that you save appear here.',
   inUse: 'In use',
@@ -80,7 +81,7 @@ export default {
     nameMissing: 'Give the place a name.',
     nameTooLong: 'A name can have up to {{maxNameLength}} characters.',
     elevationNotNumber: 'Enter the elevation as a number.',
-    elevationOutOfRange: 'The elevation must be between {{minElevation}} and {{maxElevation}}.',
+    elevationOutOfRange: 'It must be from {{minElevation}} to {{maxElevation}}.',
   },
   deletion: {
     action: 'Delete place',
@@ -88,13 +89,14 @@ export default {
     message: 'It will be removed from your saved places.',
     activeMessage:
       'It will be removed from your saved places. Plan keeps using it until you choose another.',
-    reminders_one: 'Its {{count}} pending reminder will be cancelled.',
-    reminders_other: 'Its {{count}} pending reminders will be cancelled.',
+    reminders_one: '{{count}} pending reminder for it will be cancelled.',
+    reminders_other: '{{count}} pending reminders for it will be cancelled.',
     refusedTitle: '“{{name}}” cannot be deleted yet',
     refused_one: '{{count}} log uses this place. Reassign it to another place, or delete it first.',
     refused_other:
       '{{count}} logs use this place. Reassign them to another place, or delete them first.',
     reassign: 'Reassign logs',
+    confirmReassign: 'Reassign',
     reassignMessage: 'Choose their new place. Each log’s category is worked out again for it.',
     noOtherPlace: 'To reassign the logs, save another place first.',
     reassigned_one: '{{count}} log now belongs to “{{name}}”.',

@@ -22,8 +22,18 @@ export function createSearchKeys(names) {
   return [...new Set(names.map(normalizeSearchText))]
 }
 
-export function isLatinKey(key) {
+function isLatinKey(key) {
   return LATIN_KEY_PATTERN.test(key)
+}
+
+/** People type both St Louis and Saint Louis. */
+export function createNameKeys(names) {
+  const spellings = createSearchKeys(names).flatMap((key) => [
+    key,
+    key.replace(/^st /, 'saint '),
+    key.replace(/^saint /, 'st '),
+  ])
+  return [...new Set(spellings)].filter(isLatinKey)
 }
 
 export function listArabicNames({ alternateNames }) {

@@ -5,9 +5,9 @@ import { LANGUAGES } from '../../localization/languages.js'
 import {
   createAliasKeys,
   createArabicKeys,
+  createNameKeys,
   createSearchKeys,
   inferArabicName,
-  isLatinKey,
   listArabicNames,
 } from './cityNames.mjs'
 import { CITY_NAMES, CITY_NICKNAMES, COUNTRY_NICKNAMES } from './curatedNames.mjs'
@@ -56,15 +56,14 @@ function buildNames(city, index) {
     nicknames,
     ...Object.values(translatedNames),
   ].flatMap((names) => names[index] ?? [])
-  const keys = createSearchKeys([city.name, city.asciiName, ...curatedNames])
-  const nameKeys = keys.filter(isLatinKey)
-  const curatedArabicKeys = keys.filter((key) => /\p{Script=Arabic}/u.test(key))
+  const nameKeys = createNameKeys([city.name, city.asciiName, ...curatedNames])
+  const curatedArabicNames = curatedNames.filter((name) => /\p{Script=Arabic}/u.test(name))
   return {
     name: englishNames[index] ?? city.name,
     arabicName: arabicNames[index] ?? inferArabicName(city),
     nameKeys: joinKeys(nameKeys),
     aliasKeys: joinKeys(createAliasKeys(city, nameKeys)),
-    arabicKeys: joinKeys(createArabicKeys([...curatedArabicKeys, ...listArabicNames(city)])),
+    arabicKeys: joinKeys(createArabicKeys([...curatedArabicNames, ...listArabicNames(city)])),
   }
 }
 

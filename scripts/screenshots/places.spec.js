@@ -70,8 +70,9 @@ test('deletion', async ({ app }) => {
   await app.press(app.t('places.deletion.action'))
   await app.saveScreenshot('places-delete-refused')
   await app.press(app.t('places.deletion.reassign'))
+  await app.press(/^London/, 'radio')
   await app.saveScreenshot('places-reassign')
-  await app.press(/^London/)
+  await app.press(app.t('places.deletion.confirmReassign'))
   await app.saveScreenshot('places-delete')
 })
 

@@ -26,7 +26,9 @@ export function getFieldSign(fields, axis, language) {
 export function changeFieldText(fields, axis, text, language) {
   const previousText = fields[axis].text
   const isTyping = text.slice(0, -1) === previousText || previousText.slice(0, -1) === text
-  const isOneAngle = readAngle(text, axis, language).error !== 'notOneNumber'
+  // '21.4 39.8' has the form of degrees and minutes, except that its degrees have a fraction.
+  const { error } = readAngle(text, axis, language)
+  const isOneAngle = error !== 'notOneNumber' && error !== 'fractionNotLast'
   const position = isTyping || isOneAngle ? null : readCoordinates(text, language).position
   return position
     ? createCoordinateFields(position)
