@@ -5,24 +5,28 @@ import { findNearestCategory } from '../utils/qScale'
 const Q_FRACTION_DIGITS = 3
 const MIN_SIDE_OFFSET_DEG = 0.05
 
+/** Further from the sunset point than this, a compass point is the easier guide. */
+const MAX_SIDE_OFFSET_DEG = 90
+
 const ANGLE_FORMAT = {
-  formatValue: (value, { formatAngle }) => formatAngle(value, 2),
   formatMargin: (margin, { formatAngle }) => formatAngle(margin),
-  formatLimit: (limit, { formatDegrees }) => formatDegrees(limit, Number.isInteger(limit) ? 0 : 1),
   minMargin: 0.05,
+  formatValue: (value, { formatAngle }) => formatAngle(value, 2),
+  formatLimit: (limit, { formatDegrees }) => formatDegrees(limit, Number.isInteger(limit) ? 0 : 1),
 }
 
-function createUniformFormat(format, minMargin) {
-  return { formatValue: format, formatMargin: format, formatLimit: format, minMargin }
-}
+const formatV = (v, { formatNumber }) => formatNumber(v, 2)
 
-/** How each quantity of a criterion reads. A margin under `minMargin` would round to zero. */
+/**
+ * How each quantity of a criterion reads. A margin under `minMargin` would round to zero. A
+ * quantity whose limit is zero has no `formatValue`, since its value is its margin.
+ */
 const QUANTITY_FORMATS = {
   altitudeDeg: ANGLE_FORMAT,
   elongationDeg: ANGLE_FORMAT,
-  v: createUniformFormat((value, { formatNumber }) => formatNumber(value, 2), 0.005),
-  ageHours: createUniformFormat((value, { formatHours }) => formatHours(value), 0.05),
-  lagMin: createUniformFormat((value, { formatDuration }) => formatDuration(value), 0.5),
+  v: { formatMargin: formatV, minMargin: 0.005, formatValue: formatV, formatLimit: formatV },
+  ageHours: { formatMargin: (hours, { formatHours }) => formatHours(hours), minMargin: 0.05 },
+  lagMin: { formatMargin: (lagMin, { formatDuration }) => formatDuration(lagMin), minMargin: 0.5 },
 }
 
 export function formatQ(q, { formatSignedNumber }) {
@@ -43,32 +47,33 @@ export function formatCriterionResult({ scope, result }, { t }) {
   return t(`details.criteria.results.${scope}.${result}`)
 }
 
-/** For one of a criterion's `margins`: 'Altitude 0.4° short', and '4.62°, needs 5°'. */
+/** For one of a criterion's `margins`: 'Altitude 0.4° short', and '4.62°, needs 5°' or null. */
 export function describeMargin({ quantity, value, limit, margin, targetResult }, formatters) {
   const { t } = formatters
   const { formatValue, formatMargin, formatLimit, minMargin } = QUANTITY_FORMATS[quantity]
   const [shortKey, overKey] =
     Math.abs(margin) < minMargin ? ['justShort', 'justOver'] : ['short', 'over']
-  return {
-    summary: t(`details.criteria.margins.${margin < 0 ? shortKey : overKey}`, {
-      quantity: t(`details.criteria.quantities.${quantity}`),
-      margin: formatMargin(Math.abs(margin), formatters),
-    }),
-    detail: t(targetResult ? 'details.criteria.targetLimit' : 'details.criteria.limit', {
-      value: formatValue(value, formatters),
-      limit: formatLimit(limit, formatters),
-      result:
-        targetResult && formatCriterionResult({ scope: 'local', result: targetResult }, formatters),
-    }),
-  }
+  const summary = t(`details.criteria.margins.${quantity}.${margin < 0 ? shortKey : overKey}`, {
+    margin: formatMargin(Math.abs(margin), formatters),
+    target: targetResult && t(`details.criteria.results.local.${targetResult}`),
+  })
+  const detail = formatValue
+    ? t('details.criteria.limit', {
+        value: formatValue(value, formatters),
+        limit: formatLimit(limit, formatters),
+      })
+    : null
+  return { summary, detail }
 }
 
-/** '2.1° right' of the sunset point. */
-export function formatSunsetOffset(offsetDeg, { t, formatAngle }) {
-  const sunsetOffsetDeg = normalizeSignedDeg(offsetDeg)
-  if (Math.abs(sunsetOffsetDeg) < MIN_SIDE_OFFSET_DEG) return t('details.steps.above')
-  return t(sunsetOffsetDeg < 0 ? 'details.steps.left' : 'details.steps.right', {
-    offset: formatAngle(Math.abs(sunsetOffsetDeg)),
+/** '2.1° right' of the sunset point, or a compass point, for a step of `computeViewingSteps`. */
+export function formatStepDirection({ sunsetOffsetDeg, azimuthDeg }, formatters) {
+  const { t, formatAngle, formatCompassPoint } = formatters
+  const offsetDeg = normalizeSignedDeg(sunsetOffsetDeg)
+  if (Math.abs(offsetDeg) > MAX_SIDE_OFFSET_DEG) return formatCompassPoint(azimuthDeg)
+  if (Math.abs(offsetDeg) < MIN_SIDE_OFFSET_DEG) return t('details.steps.above')
+  return t(offsetDeg < 0 ? 'details.steps.left' : 'details.steps.right', {
+    offset: formatAngle(Math.abs(offsetDeg)),
   })
 }
 
@@ -77,33 +82,22 @@ export function formatInstant({ event, timeMs }, timeZone, date, { t, formatEven
   return t(`details.atEvent.${event}`, { time: formatEveningTime(timeMs, timeZone, date) })
 }
 
-/**
- * `[{ id, value, frame, alternative }]` at `instant`. `frame` says whether `value` is geocentric or
- * topocentric, and `alternative`, if not null, gives the other one.
- */
+/** `[{ id, values }]` at `instant`. A value is `{ text, frame }`, and the one in q comes first. */
 export function listFigures(evening, instant, formatters) {
-  const { t, formatAngle, formatNumber, keepOrder } = formatters
+  const { formatAngle, formatNumber, keepOrder } = formatters
   const arcs = ['arcl', 'arcv', 'daz'].map((id) => ({
     id,
-    value: formatAngle(instant.geocentric[`${id}Deg`], 2),
-    frame: t('details.frames.geocentric'),
-    alternative: t('details.frames.topocentricValue', {
-      value: formatAngle(instant.topocentric[`${id}Deg`], 2),
-    }),
+    values: ['geocentric', 'topocentric'].map((frame) => ({
+      text: formatAngle(instant[frame][`${id}Deg`], 2),
+      frame,
+    })),
   }))
   if (evening.visibilityStatus !== 'new_crescent') return arcs
 
-  const width = {
-    id: 'width',
-    value: keepOrder(`${formatNumber(evening.widthArcmin, 2)}′`),
-    frame: t('details.frames.topocentric'),
-    alternative: null,
-  }
-  const q = {
-    id: 'q',
-    value: formatQ(evening.q, formatters),
-    frame: t('details.figures.q.frame'),
-    alternative: null,
-  }
-  return [...arcs, width, q]
+  const widthText = keepOrder(`${formatNumber(evening.widthArcmin, 2)}′`)
+  return [
+    ...arcs,
+    { id: 'width', values: [{ text: widthText, frame: 'topocentric' }] },
+    { id: 'q', values: [{ text: formatQ(evening.q, formatters), frame: 'geocentric' }] },
+  ]
 }

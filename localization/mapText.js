@@ -29,12 +29,10 @@ export function describePoint({ place, evening }, mapDate, formatters) {
   const { t, formatEveningTime, formatUtcOffset, formatDuration, formatDate } = formatters
   const { headline, detail } = describeEvening(place, evening, formatters)
   const bestTime = getVisibleBestTime(evening)
-  const hasTimes = bestTime !== null && evening.visibilityStatus !== 'waning_moon'
   const lines = [
-    hasTimes
+    bestTime !== null
       ? t('map.bestTime', {
           time: formatEveningTime(bestTime, place.timeZone, evening.date),
-          utcOffset: formatUtcOffset(bestTime, place.timeZone),
           lag: formatDuration(evening.lagMin),
         })
       : detail,
@@ -42,16 +40,17 @@ export function describePoint({ place, evening }, mapDate, formatters) {
     Math.abs(place.lat) > MAX_LATITUDE_DEG &&
       t('map.beyondBands', { latitude: formatters.formatDegrees(MAX_LATITUDE_DEG) }),
   ]
-  return { headline, lines: lines.filter(Boolean) }
+  const utcOffset = formatUtcOffset(evening.sunset ?? evening.transit, place.timeZone)
+  return { headline, utcOffset, lines: lines.filter(Boolean) }
 }
 
 /** The texts above and below the shared image. `lunation` is a result of `findMapEvenings`. */
 export function describeMapImage({ lunation, mapDate, point }, formatters) {
   const { t, formatDate, formatDateTime, formatUtcOffset } = formatters
   const { name, timeZone } = point.place
-  const { headline, lines } = describePoint(point, mapDate, formatters)
+  const { headline, utcOffset, lines } = describePoint(point, mapDate, formatters)
   return {
-    title: t('map.image.place', { name, verdict: headline }),
+    title: t('map.image.place', { name, utcOffset, verdict: headline }),
     lines,
     heading: t('map.image.title', {
       crescentName: formatCrescentName(lunation, formatters),

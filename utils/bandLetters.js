@@ -3,9 +3,11 @@
 /** Each band gets at most one letter in each square tile of this size. */
 const TILE_SIZE_DEG = 20
 
-// In points on screen: from a letter's centre to the edge of its band, and to the same letter.
-const MIN_CLEARANCE = 3.5
-const MIN_SPACING = 170
+// In points on screen: from a letter's centre to the edge of its band, for the band's first letter
+// and for each further one, and from a letter to the next of its band.
+const MIN_FIRST_CLEARANCE = 3.5
+const MIN_REPEAT_CLEARANCE = 8
+const MIN_SPACING = 150
 
 /**
  * One pass of a city-block distance transform. Lowers each cell of `distances` to one more than
@@ -67,12 +69,11 @@ function* generateCandidates({ latitudes, longitudes, stepDeg }, categories, dis
 export function* generateBandLetters(grid, categories, markedPoint) {
   const distances = yield* generateDistances(grid, categories, markedPoint)
   const candidates = yield* generateCandidates(grid, categories, distances)
-  candidates.sort((a, b) => b.clearanceDeg - a.clearanceDeg)
 
   // Farthest-point order: each next letter is the one that fits at the lowest zoom.
-  let pendingLetters = candidates.map(({ clearanceDeg, ...letter }) => ({
-    ...letter,
-    minScale: MIN_CLEARANCE / clearanceDeg,
+  let pendingLetters = candidates.map((candidate) => ({
+    ...candidate,
+    minScale: MIN_FIRST_CLEARANCE / candidate.clearanceDeg,
   }))
   const letters = []
   while (pendingLetters.length > 0) {
@@ -82,7 +83,11 @@ export function* generateBandLetters(grid, categories, markedPoint) {
     pendingLetters = pendingLetters.filter((letter) => letter !== next)
     for (const letter of pendingLetters.filter(({ category }) => category === next.category)) {
       const spacingDeg = Math.hypot(letter.lat - next.lat, letter.lon - next.lon)
-      letter.minScale = Math.max(letter.minScale, MIN_SPACING / spacingDeg)
+      letter.minScale = Math.max(
+        letter.minScale,
+        MIN_REPEAT_CLEARANCE / letter.clearanceDeg,
+        MIN_SPACING / spacingDeg
+      )
     }
   }
   return letters

@@ -8,12 +8,12 @@ import { DAY_MS, MINUTE_MS } from './dates'
 import { computeEvening, findVenusNearMoon, getViewingTime, getVisibleBestTime } from './evening'
 import { computeViewingSteps } from './viewingSteps'
 
-const CURVE_STEP_COUNT = 36
+const CURVE_STEP_COUNT = 48
 
 /** The altitude curves of a new crescent extend this far before sunset and after moonset. */
 const CURVE_MARGIN_MS = 30 * MINUTE_MS
 
-/** Above this illumination the Moon is too far from the Sun for a close-up of the sunset. */
+/** Beyond either limit the Moon is too far from the Sun for a close-up, and the curves span a day. */
 const MAX_CLOSE_UP_ILLUMINATION_PCT = 10
 const MAX_CLOSE_UP_LAG_MIN = 240
 
@@ -36,11 +36,15 @@ function computeAltitudeCurves(place, evening) {
   }))
 }
 
-/** The geometry at sunset and at a visible best time, or at the viewing time without a sunset. */
+/**
+ * The geometry at sunset, or at the viewing time without a sunset, and at best time. A best time
+ * after sunrise is left out unless the screen shows the q that was taken at it.
+ */
 function listInstants(place, evening) {
   const { atSunset, atBestTime } = computeEveningGeometry(place, {
     sunset: evening.sunset ?? getViewingTime(evening),
-    bestTime: getVisibleBestTime(evening),
+    bestTime:
+      evening.visibilityStatus === 'new_crescent' ? evening.bestTime : getVisibleBestTime(evening),
   })
   const firstInstant = { event: evening.sunset === null ? 'evening' : 'sunset', ...atSunset }
   return atBestTime ? [firstInstant, { event: 'bestTime', ...atBestTime }] : [firstInstant]

@@ -8,7 +8,7 @@ import { getUtcOffsetMinutes } from './localTime'
 
 const STEP_CHOICES_MIN = [5, 10, 15, 20, 30, 60, 120, 180, 360]
 const MAX_INTERVAL_COUNT = 6
-const TRACK_STEP_COUNT = 48
+const TRACK_STEP_COUNT = 96
 
 /** The span of the steps when neither a moonset nor a sunrise ends it. */
 const OPEN_ENDED_DURATION_MS = 3 * HOUR_MS

@@ -40,7 +40,7 @@ function Margin({ margin }) {
         {summary}
       </AppText>
       <MarginGauge quantity={margin.quantity} margin={margin.margin} />
-      <AppText variant='hint'>{detail}</AppText>
+      {detail && <AppText variant='hint'>{detail}</AppText>}
     </View>
   )
 }
@@ -56,7 +56,7 @@ export function CriterionCard({ criterion }) {
     <Panel accessible testID={`criterion-${id}`} className='grow gap-2.5 p-3'>
       <View className='gap-0.5'>
         <AppText variant='heading'>{t(`details.criteria.rules.${id}.name`)}</AppText>
-        <View className='flex-row items-center gap-1.5'>
+        <View className='flex-row gap-1.5'>
           <Icon name={icon} size={17} color={color} />
           <AppText variant='hint' weight='semibold' color={color} className='flex-1'>
             {formatCriterionResult(criterion, formatters)}

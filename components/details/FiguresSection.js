@@ -12,27 +12,31 @@ import {
 } from './drawArcTriangle'
 import { PanelDrawing } from './PanelDrawing'
 
-function FigureRow({ id, value, frame, alternative }) {
+function FigureRow({ id, values }) {
   const { t } = useFormatters()
   return (
     <View accessible testID={`figure-${id}`} className='gap-1 px-4 py-3'>
-      <View className='flex-row flex-wrap items-baseline justify-between gap-x-3'>
-        <AppText weight='semibold' className='max-w-full'>
-          {t(`details.figures.${id}.name`)}
-        </AppText>
-        <AppText variant='heading' isTabular color={ARC_COLORS[id]}>
-          {value}
-        </AppText>
+      <AppText weight='semibold'>{t(`details.figures.${id}.name`)}</AppText>
+      <View className='flex-row flex-wrap'>
+        {values.map(({ text, frame }, index) => (
+          <View
+            key={frame}
+            className='min-w-[50%] flex-row flex-wrap items-baseline gap-x-1.5 pe-2'
+          >
+            <AppText
+              variant='heading'
+              weight={index === 0 ? 'semibold' : 'regular'}
+              color={index === 0 ? ARC_COLORS[id] : colors.textSoft}
+            >
+              {text}
+            </AppText>
+            <AppText variant='hint' color={colors.textSoft}>
+              {t(`details.frames.${frame}`)}
+            </AppText>
+          </View>
+        ))}
       </View>
       <AppText variant='hint'>{t(`details.figures.${id}.explanation`)}</AppText>
-      <View className='flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5'>
-        <View className='max-w-full rounded-chip bg-control px-2 py-0.5'>
-          <AppText variant='hint' color={colors.textSoft}>
-            {frame}
-          </AppText>
-        </View>
-        {alternative && <AppText variant='hint'>{alternative}</AppText>}
-      </View>
     </View>
   )
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
-import { formatSunsetOffset } from '../../localization/detailsText'
+import { formatStepDirection } from '../../localization/detailsText'
 import { applyOpacity, colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { Section } from '../ui/Section'
@@ -22,7 +22,7 @@ function StepRow({ step, columns, timeZone, date }) {
   ].filter(Boolean)
   const values = [
     step.event === 'moonset' ? t('details.horizon') : formatAngle(step.altitudeDeg),
-    formatSunsetOffset(step.sunsetOffsetDeg, formatters),
+    formatStepDirection(step, formatters),
     formatAzimuth(step.azimuthDeg),
   ]
 

@@ -3,8 +3,9 @@ import { Skia } from '@shopify/react-native-skia'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { createLabelLayer } from '../plan/createLabelLayer'
 import { applyOpacity, colors } from '../theme'
+import { drawAltitudeGrid } from './drawAltitudeGrid'
 
-export const ALTITUDE_CURVES_HEIGHT = 156
+export const ALTITUDE_CURVES_HEIGHT = 170
 export const BODY_COLORS = { sun: colors.sun, moon: colors.moonLit }
 
 const TOP_INSET = 18
@@ -26,46 +27,62 @@ function createView(curves, width, height) {
     x: (width * (point.timeMs - startMs)) / (endMs - startMs),
     y: horizonY - point[body].altitudeDeg * scale,
   })
-  return { horizonY, project }
+  return { width, horizonY, scale, project }
 }
 
-export function drawAltitudeCurves(canvas, details, { width, height, createLabel, formatters }) {
-  const { altitudeCurves, instants, place } = details
-  const { horizonY, project } = createView(altitudeCurves, width, height)
-  const labels = createLabelLayer(createLabel, width)
-  const addTimeLabel = ({ timeMs }, x, anchorX, options) =>
-    labels.addLabel(formatters.formatTime(timeMs, place.timeZone), options, [
-      { x, y: height - 8, anchorX, anchorY: 1 },
-    ])
-
+function drawHorizon(canvas, { width, horizonY }, height) {
   canvas.drawRect(Skia.XYWHRect(0, horizonY, width, height), createFillPaint(BELOW_HORIZON_COLOR))
   canvas.drawLine(0, horizonY, width, horizonY, createStrokePaint(colors.selection, 1))
+}
 
+function addHorizonLabel(labels, { width, horizonY }, { t }) {
+  const positions = [1, 0, 0.5].flatMap((anchorX) => {
+    const x = TEXT_INSET + anchorX * (width - 2 * TEXT_INSET)
+    return [1, 0].map((anchorY) => ({ x, y: horizonY, anchorX, anchorY }))
+  })
+  labels.addLabel(t('details.horizon'), AXIS_LABEL_OPTIONS, positions)
+}
+
+function drawTimeAxis(canvas, labels, details, { width, project }, { height, formatters }) {
+  const { altitudeCurves, instants, place } = details
+  const addTimeLabel = ({ timeMs }, x, anchorX, options) =>
+    labels.addLabel(formatters.formatTime(timeMs, place.timeZone), options, [
+      { x, y: height - TEXT_INSET / 2, anchorX, anchorY: 1 },
+    ])
+
+  const paint = createStrokePaint(colors.selection, 1, [2, 4])
   for (const instant of instants) {
     const { x } = project(instant, 'sun')
-    const paint = createStrokePaint(colors.selection, 1, [2, 4])
     canvas.drawLine(x, 0, x, height - BOTTOM_INSET + DOT_RADIUS, paint)
     addTimeLabel(instant, x, 0.5, { size: 11, weight: 'semibold' })
   }
-  addTimeLabel(altitudeCurves[0], TEXT_INSET / 2, 0, AXIS_LABEL_OPTIONS)
-  addTimeLabel(altitudeCurves.at(-1), width - TEXT_INSET / 2, 1, AXIS_LABEL_OPTIONS)
+  addTimeLabel(altitudeCurves[0], TEXT_INSET, 0, AXIS_LABEL_OPTIONS)
+  addTimeLabel(altitudeCurves.at(-1), width - TEXT_INSET, 1, AXIS_LABEL_OPTIONS)
+}
 
-  for (const [body, color] of Object.entries(BODY_COLORS)) {
-    const points = altitudeCurves.map((point) => project(point, body))
-    canvas.drawPath(Skia.Path.Polygon(points, false), createStrokePaint(color, 2))
-    for (const point of points) labels.reserveCircle(point, DOT_RADIUS)
-    for (const instant of instants) {
-      const { x, y } = project(instant, body)
-      canvas.drawCircle(x, y, DOT_RADIUS + 2, createFillPaint(colors.panel))
-      canvas.drawCircle(x, y, DOT_RADIUS, createFillPaint(color))
-    }
+function drawCurve(canvas, body, { altitudeCurves, instants }, { project }) {
+  const points = altitudeCurves.map((point) => project(point, body))
+  canvas.drawPath(Skia.Path.Polygon(points, false), createStrokePaint(BODY_COLORS[body], 2))
+  for (const instant of instants) {
+    const { x, y } = project(instant, body)
+    canvas.drawCircle(x, y, DOT_RADIUS + 2, createFillPaint(colors.panel))
+    canvas.drawCircle(x, y, DOT_RADIUS, createFillPaint(BODY_COLORS[body]))
+  }
+}
+
+export function drawAltitudeCurves(canvas, details, context) {
+  const { width, height, createLabel, formatters } = context
+  const bodies = Object.keys(BODY_COLORS)
+  const view = createView(details.altitudeCurves, width, height)
+  const labels = createLabelLayer(createLabel, width)
+  for (const point of details.altitudeCurves) {
+    for (const body of bodies) labels.reserveCircle(view.project(point, body), 1)
   }
 
-  labels.addLabel(formatters.t('details.horizon'), AXIS_LABEL_OPTIONS, [
-    { x: width - TEXT_INSET, y: horizonY - 2, anchorX: 1, anchorY: 1 },
-    { x: TEXT_INSET, y: horizonY + 2, anchorX: 0, anchorY: 0 },
-    { x: width / 2, y: horizonY - 2, anchorX: 0.5, anchorY: 1 },
-    { x: width / 2, y: horizonY + 2, anchorX: 0.5, anchorY: 0 },
-  ])
+  drawHorizon(canvas, view, height)
+  drawTimeAxis(canvas, labels, details, view, context)
+  addHorizonLabel(labels, view, formatters)
+  drawAltitudeGrid(canvas, labels, view, formatters)
+  for (const body of bodies) drawCurve(canvas, body, details, view)
   labels.draw(canvas)
 }

@@ -4,14 +4,14 @@ import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { createLabelLayer } from '../plan/createLabelLayer'
 import { colors } from '../theme'
 
-export const ARC_TRIANGLE_HEIGHT = 180
+export const ARC_TRIANGLE_HEIGHT = 196
 export const ARC_COLORS = { arcl: colors.accentText, arcv: '#7dd3fc', daz: '#c4b5fd' }
 
 /** Beyond this elongation, a flat triangle misrepresents the spherical one. */
 export const MAX_TRIANGLE_ELONGATION_DEG = 45
 
-const VERTICAL_INSET = 36
-const SIDE_INSET = 92
+const VERTICAL_INSET = 42
+const SIDE_INSET = 104
 const BODY_RADIUS = 11
 const LABEL_GAP = BODY_RADIUS + 5
 

@@ -5,6 +5,7 @@ import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { createLabelLayer } from '../plan/createLabelLayer'
 import { drawSky } from '../plan/drawHorizonBackdrop'
 import { applyOpacity, colors } from '../theme'
+import { drawAltitudeGrid } from './drawAltitudeGrid'
 
 export const VIEWING_PATH_HEIGHT = 210
 
@@ -12,13 +13,13 @@ const GROUND_HEIGHT = 26
 const TOP_INSET = 24
 const SIDE_INSET = 56
 const MIN_SPAN_DEG = 4
-const MIN_GRID_SPACING = 36
-const GRID_STEPS_DEG = [1, 2, 5, 10, 15, 30, 45, 90]
 const MOON_RADIUS = 11
 const DOT_RADIUS = 3
 const SUN_RADIUS = 7
 const LABEL_GAP = 6
-const TWILIGHT_SUN_ALTITUDE_DEG = -7
+
+/** The sky is painted this dark whatever the time, so that white labels stay legible on it. */
+const TWILIGHT_SUN_ALTITUDE_DEG = -10
 
 function createView(track, width, height) {
   const horizonY = height - GROUND_HEIGHT
@@ -35,19 +36,6 @@ function createView(track, width, height) {
     y: horizonY - Math.max(0, altitudeDeg) * scale,
   })
   return { width, horizonY, scale, project }
-}
-
-function drawAltitudeGrid(canvas, labels, { width, horizonY, scale }, { formatDegrees }) {
-  const stepDeg = GRID_STEPS_DEG.find((step) => step * scale >= MIN_GRID_SPACING) ?? 90
-  const paint = createStrokePaint(colors.hairline, 1)
-  const maxAltitudeDeg = Math.min(90, (horizonY - TOP_INSET) / scale)
-  for (let altitudeDeg = stepDeg; altitudeDeg <= maxAltitudeDeg; altitudeDeg += stepDeg) {
-    const y = horizonY - altitudeDeg * scale
-    canvas.drawLine(0, y, width, y, paint)
-    labels.addLabel(formatDegrees(altitudeDeg), { size: 11, hasShadow: true }, [
-      { x: 16, y: y - 1, anchorX: 0, anchorY: 1 },
-    ])
-  }
 }
 
 function drawGround(canvas, labels, { width, horizonY, project }, { t }) {

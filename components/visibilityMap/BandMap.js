@@ -6,7 +6,7 @@ import { useCreateLabel } from '../drawing/useCreateLabel'
 import { colors } from '../theme'
 import { computeMapHeight, computeScale, WORLD_VIEWPORT } from '../worldMap/viewport'
 import { WorldMap } from '../worldMap/WorldMap'
-import { createVisibilityScene, MAP_MAX_LAT } from './createVisibilityScene'
+import { createVisibilityScene } from './createVisibilityScene'
 import { createBandPaths } from './drawBands'
 
 /** Closer than this, the straight segments of the contours show. */
@@ -30,8 +30,7 @@ export function BandMap({ bands, mapDate, place, tappedPlace, onPress }) {
       <WorldMap
         scene={scene}
         width={width}
-        height={computeMapHeight(width, MAP_MAX_LAT)}
-        maxLat={MAP_MAX_LAT}
+        height={computeMapHeight(width)}
         maxZoom={MAX_ZOOM}
         zoomAnchor={tappedPlace ?? place}
         label={describeBands(bands, mapDate, formatters)}

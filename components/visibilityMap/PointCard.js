@@ -8,7 +8,7 @@ import { Panel } from '../ui/Panel'
 
 /** The result at `point`, a `{ place, evening }`. Children are a control at the end of the card. */
 export function PointCard({ point, mapDate, children }) {
-  const { headline, lines } = describePoint(point, mapDate, useFormatters())
+  const { headline, utcOffset, lines } = describePoint(point, mapDate, useFormatters())
   return (
     <Panel className='flex-row items-center gap-2 px-4 py-3'>
       <View
@@ -19,7 +19,12 @@ export function PointCard({ point, mapDate, children }) {
       >
         <CategoryBadge category={point.evening.category} size={40} />
         <View className='flex-1'>
-          <AppText weight='semibold'>{point.place.name}</AppText>
+          <View className='flex-row flex-wrap items-baseline gap-x-2'>
+            <AppText weight='semibold' className='max-w-full'>
+              {point.place.name}
+            </AppText>
+            <AppText variant='hint'>{utcOffset}</AppText>
+          </View>
           <AppText variant='hint' color={colors.text}>
             {headline}
           </AppText>

@@ -5,9 +5,6 @@ import { colors } from '../theme'
 import { createMapScene, drawMarker } from '../worldMap/mapScene'
 import { drawBands } from './drawBands'
 
-/** The whole globe is shown, so that a place beyond the bands can be marked and tapped. */
-export const MAP_MAX_LAT = 90
-
 const LETTER_SIZE = 12
 const RING_RADIUS = 8
 

@@ -7,7 +7,7 @@ import { renderImage } from '../drawing/renderImage'
 import { colors } from '../theme'
 import { drawMapScene } from '../worldMap/mapScene'
 import { computeMapHeight, computeScale, WORLD_VIEWPORT } from '../worldMap/viewport'
-import { createVisibilityScene, MAP_MAX_LAT } from './createVisibilityScene'
+import { createVisibilityScene } from './createVisibilityScene'
 import { createBandPaths } from './drawBands'
 import { drawNoneSwatch } from './drawNoneSwatch'
 
@@ -20,8 +20,7 @@ const LEGEND_ROW_COUNT = 4
 const LEGEND_COLUMN_WIDTH = (WIDTH - 2 * PADDING) / 2
 const MAP_FRAME = {
   width: WIDTH,
-  height: computeMapHeight(WIDTH, MAP_MAX_LAT),
-  maxLat: MAP_MAX_LAT,
+  height: computeMapHeight(WIDTH),
 }
 
 // The image is a stack of blocks, each with a `height` and `draw(canvas, top)`.

@@ -16,9 +16,8 @@ export default {
   },
   bodies: { sun: 'Sun', moon: 'Moon' },
   frames: {
-    geocentric: 'Geocentric',
-    topocentric: 'Topocentric',
-    topocentricValue: 'Topocentric {{value}}',
+    geocentric: 'geocentric',
+    topocentric: 'topocentric',
     explanation:
       'Geocentric is as seen from the Earth’s centre, topocentric from where you stand. These figures leave out the air’s bending of light.',
   },
@@ -36,7 +35,7 @@ export default {
     sunsetPoint: 'Sunset point',
     time: 'Time',
     height: 'Height',
-    side: 'Side',
+    side: 'Direction',
     bearing: 'Bearing',
     left: '{{offset}} left',
     right: '{{offset}} right',
@@ -46,7 +45,10 @@ export default {
     title: 'Other criteria',
     hint: 'Moonrim reports what each rule gives. It does not announce the start of a month: that is for your committee or authority.',
     rules: {
-      odeh: { name: 'Odeh', basis: '2006. From topocentric ARCV and width, at best time.' },
+      odeh: {
+        name: 'Odeh',
+        basis: '2006. The score V, from topocentric ARCV and width at best time.',
+      },
       mabims: {
         name: 'MABIMS',
         basis: '2021. At sunset: topocentric altitude, geocentric elongation.',
@@ -72,21 +74,39 @@ export default {
       global: { met: 'Met here', not_met: 'Not met here' },
       makkah: { met: 'Met at Makkah', not_met: 'Not met at Makkah' },
     },
-    quantities: {
-      v: 'V',
-      altitudeDeg: 'Altitude',
-      elongationDeg: 'Elongation',
-      ageHours: 'Moon’s age',
-      lagMin: 'Lag',
-    },
     margins: {
-      short: '{{quantity}} {{margin}} short',
-      over: '{{quantity}} {{margin}} over',
-      justShort: '{{quantity}} just short',
-      justOver: '{{quantity}} just over',
+      v: {
+        short: 'V {{margin}} short of “{{target}}”',
+        over: 'V {{margin}} over the limit',
+        justShort: 'V just short of “{{target}}”',
+        justOver: 'V just over the limit',
+      },
+      altitudeDeg: {
+        short: 'Altitude {{margin}} short',
+        over: 'Altitude {{margin}} over',
+        justShort: 'Altitude just short',
+        justOver: 'Altitude just over',
+      },
+      elongationDeg: {
+        short: 'Elongation {{margin}} short',
+        over: 'Elongation {{margin}} over',
+        justShort: 'Elongation just short',
+        justOver: 'Elongation just over',
+      },
+      ageHours: {
+        short: 'New moon {{margin}} after sunset',
+        over: 'New moon {{margin}} before sunset',
+        justShort: 'New moon just after sunset',
+        justOver: 'New moon just before sunset',
+      },
+      lagMin: {
+        short: 'Moonset {{margin}} before sunset',
+        over: 'Moonset {{margin}} after sunset',
+        justShort: 'Moonset just before sunset',
+        justOver: 'Moonset just after sunset',
+      },
     },
     limit: '{{value}}, needs {{limit}}',
-    targetLimit: '{{value}}, needs {{limit}} for “{{result}}”',
   },
   positions: {
     title: 'Sun and Moon',
@@ -111,12 +131,13 @@ export default {
     },
     width: {
       name: 'Width (W)',
-      explanation: 'The lit crescent at its thickest, in sixtieths of a degree.',
+      explanation:
+        'The lit crescent at its thickest, in arcminutes. The whole Moon is about 30′ across.',
     },
     q: {
       name: 'Yallop’s q',
-      explanation: 'How far ARCV exceeds what a crescent this wide needs, in tens of degrees.',
-      frame: 'From geocentric ARCV and topocentric W',
+      explanation:
+        'How much higher the Moon is than a crescent this wide needs to be, in tens of degrees. It uses the geocentric ARCV and the topocentric width.',
     },
   },
 }

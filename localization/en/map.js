@@ -11,14 +11,14 @@ export default {
   stripes: 'Stripes',
   backToPlace: 'Back to {{name}}',
   planEvening: 'Plan {{date}}',
-  bestTime: 'Best time {{time}} ({{utcOffset}}) · lag {{lag}}',
+  bestTime: 'Best time {{time}} · lag {{lag}}',
   localDate: 'Here this is the evening of {{date}}.',
-  beyondBands: 'The bands end at {{latitude}}. This result is worked out for the place itself.',
+  beyondBands: 'Beyond the bands, which end at {{latitude}}.',
   legendHint:
     'Yallop’s categories at each place’s own best time, with a clear sky and a level horizon. The bands run from {{latitude}} south to {{latitude}} north.',
   image: {
     title: '{{crescentName}} · {{date}}',
-    place: '{{name}}: {{verdict}}',
+    place: '{{name}} ({{utcOffset}}): {{verdict}}',
     basis: 'New moon {{dateTime}} ({{utcOffset}}) · Yallop’s categories at each place’s best time',
   },
 }
