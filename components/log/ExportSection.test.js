@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native'
+import { buildLog } from '../../tests/records'
+import { pressControl, renderApp } from '../../tests/renderApp'
+
+test('the export shares a dated CSV file that starts with the UTF-8 byte order mark', async () => {
+  const { device } = await renderApp({ logs: [buildLog()] })
+  await pressControl('Settings')
+
+  await pressControl(/^Export logs as CSV/)
+
+  const [{ uri, mimeType, bytes }] = device.getState().sharedItems
+  expect(uri).toMatch(/moonrim-log-2027-02-07\.csv$/)
+  expect(mimeType).toBe('text/csv')
+  expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf])
+})
+
+test('without logs, the card says that there is nothing to export', async () => {
+  await renderApp()
+
+  await pressControl('Settings')
+
+  expect(screen.getByText('There are no logs to export yet')).toBeOnTheScreen()
+})
