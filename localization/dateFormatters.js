@@ -1,10 +1,11 @@
-import { getWeekday, MINUTE_MS, splitDate } from '../utils/dates'
+import { getWeekday, splitDate } from '../utils/dates'
 import { convertToHijri } from '../utils/hijri'
-import { getLocalTime, getUtcOffsetMinutes } from '../utils/localTime'
-
-// Added before the wall clock is truncated. Rounding the instant instead would be wrong in a zone
-// whose historical offset has seconds.
-const ROUNDING_OFFSET_MS = MINUTE_MS / 2
+import {
+  getEventDate,
+  getLocalTime,
+  getUtcOffsetMinutes,
+  ROUNDING_OFFSET_MS,
+} from '../utils/localTime'
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0')
@@ -87,7 +88,7 @@ export function createDateFormatters({ t, keepOrder, use24h, hijriAdjust }) {
 
   /** 'next day' or 'day before' for an event that is not on `date`, otherwise null. */
   function formatDayShift(timeMs, timeZone, date) {
-    const eventDate = getLocalTime(timeMs + ROUNDING_OFFSET_MS, timeZone).date
+    const eventDate = getEventDate(timeMs, timeZone)
     if (eventDate === date) return null
     return t(eventDate > date ? 'format.nextDay' : 'format.previousDay')
   }

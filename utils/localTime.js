@@ -2,6 +2,10 @@
 import { DateTime, IANAZone } from 'luxon'
 import { addDays, MINUTE_MS, splitDate } from './dates'
 
+// Added before the wall clock is truncated. Rounding the instant instead would be wrong in a zone
+// whose historical offset has seconds.
+export const ROUNDING_OFFSET_MS = MINUTE_MS / 2
+
 export function getUtcOffsetMinutes(timeMs, timeZone) {
   return IANAZone.create(timeZone).offset(timeMs)
 }
@@ -14,6 +18,11 @@ export function getLocalTime(timeMs, timeZone) {
 
 export function getLocalDate(timeMs, timeZone) {
   return getLocalTime(timeMs, timeZone).date
+}
+
+/** The date of an event shown to the nearest minute: 23:59:45 is 00:00 of the next date. */
+export function getEventDate(timeMs, timeZone) {
+  return getLocalDate(timeMs + ROUNDING_OFFSET_MS, timeZone)
 }
 
 /** Inverse of `getLocalTime`. A time that a clock change skips moves forward by the gap. */
