@@ -8,7 +8,7 @@ import { MOON_SHADER_SOURCE } from './moonShader'
 const MIN_CRESCENT_WIDTH = 5
 
 // As a photographer would, a thin crescent is given a longer exposure.
-const BASE_EXPOSURE = 1.25
+const BASE_EXPOSURE = 1.3
 const CRESCENT_EXPOSURE_GAIN = 1.1
 const CRESCENT_EXPOSURE_DECAY_PCT = 10
 

@@ -1,0 +1,38 @@
+import { useWindowDimensions, View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
+import { SCREEN_MARGIN } from '../theme'
+import { AppText } from '../ui/AppText'
+import { Panel } from '../ui/Panel'
+import { StatStrip } from '../ui/StatStrip'
+import { AltitudeCurve } from './AltitudeCurve'
+
+const CURVE_INSET = 8
+
+/** The day's altitude curve, over its moonrise, transit and moonset in the order that they occur. */
+export function MoonDayPanel({ place, moonDay, moonState }) {
+  const { t, formatTime } = useFormatters()
+  const curveWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CURVE_INSET)
+  const { events, horizonStatus } = moonDay
+  const formatTimes = (timesMs) =>
+    timesMs.map((timeMs) => formatTime(timeMs, place.timeZone)).join(t('format.listSeparator'))
+  const stats = events.map(({ name, timesMs }) => ({
+    label: t(`moon.events.${name}`),
+    value: timesMs.length === 0 ? t('moon.noEvent') : formatTimes(timesMs),
+  }))
+
+  return (
+    <Panel className='gap-2 pb-3 pt-2'>
+      <View className='items-center'>
+        <AltitudeCurve place={place} moonDay={moonDay} moonState={moonState} width={curveWidth} />
+      </View>
+      <View className='mx-4 gap-2.5 border-t border-hairline pt-2.5'>
+        <StatStrip stats={stats} />
+        {horizonStatus !== 'crosses_horizon' && (
+          <AppText variant='hint' className='text-center'>
+            {t(`moon.horizonNotes.${horizonStatus}`)}
+          </AppText>
+        )}
+      </View>
+    </Panel>
+  )
+}
