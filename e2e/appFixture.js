@@ -1,10 +1,12 @@
 // The Playwright fixture of the Chromium tests and of the screenshot scenes.
 import { test as baseTest, expect } from '@playwright/test'
+import { TOUCH_TARGET_SIZE } from '../components/theme'
 import { DEVICE_STATE_KEY, STORAGE_KEY_PREFIX } from '../dev/browser/storageKeys'
 import { DEFAULT_DEVICE_SETTINGS } from '../dev/fakes/device'
 import { createI18n } from '../localization/i18n'
 import { isRtlLanguage } from '../localization/languages'
 import { buildAppState, buildStorageEntries, MAKKAH } from '../tests/records'
+import { findLayoutFaults } from './findLayoutFaults'
 
 const DRAWING_DELAY_MS = 700
 const PLAIN_SAFE_AREA = { top: 20, bottom: 0 }
@@ -51,9 +53,11 @@ function createApp({ page, deviceDefaults, outputDirectory }) {
     )
   }
 
+  /** Also fails the test, after it has finished, if the screen has a layout fault. */
   async function saveScreenshot(name) {
     await page.waitForTimeout(DRAWING_DELAY_MS)
     await page.screenshot({ path: `${outputDirectory}/${name}.png` })
+    expect.soft(await page.evaluate(findLayoutFaults, TOUCH_TARGET_SIZE), name).toEqual([])
   }
 
   return {
