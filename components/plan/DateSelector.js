@@ -1,21 +1,25 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useToday } from '../../hooks/useNow'
 import { addDays, MAX_DATE, MIN_DATE, splitDate } from '../../utils/dates'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { DateDialog } from '../ui/DateDialog'
+import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { Touchable } from '../ui/Touchable'
 
-const PILL_CLASS = 'rounded-full border border-hairline bg-black/40'
+const PILL_CLASS = 'rounded-[23px] border border-hairline bg-black/40'
+const MIN_WIDTH_WITH_TODAY_TITLE = 360
 
 /** Steps or picks the plan date, and offers the way back to today. */
 export function DateSelector({ date, timeZone, onChange }) {
   const { t, formatDate, formatHijriDate } = useFormatters()
   const today = useToday(timeZone)
   const [isPicking, setIsPicking] = useState(false)
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_TODAY_TITLE)
   const hasYear = splitDate(date).year !== splitDate(today).year
 
   function confirmDate(pickedDate) {
@@ -24,8 +28,8 @@ export function DateSelector({ date, timeZone, onChange }) {
   }
 
   return (
-    <View className='flex-row flex-wrap gap-2 px-4 pt-2.5'>
-      <View className={`max-w-full grow basis-56 flex-row items-center ${PILL_CLASS}`}>
+    <View className='flex-row gap-2 px-4 pt-2.5'>
+      <View className={`flex-1 flex-row items-center ${PILL_CLASS}`}>
         <IconButton
           variant='plain'
           icon='chevron-back'
@@ -59,13 +63,18 @@ export function DateSelector({ date, timeZone, onChange }) {
       </View>
       {/* Always present, so that the arrows stay under the finger while the date steps. */}
       <Touchable
+        aria-label={t('common.today')}
         isDisabled={date === today}
-        className={`min-h-11 justify-center px-3.5 ${PILL_CLASS}`}
+        className={`min-h-11 min-w-11 items-center justify-center ${PILL_CLASS}`}
         onPress={() => onChange(today)}
       >
-        <AppText variant='hint' weight='semibold' color={colors.text}>
-          {t('common.today')}
-        </AppText>
+        {isNarrow ? (
+          <Icon name='today-outline' />
+        ) : (
+          <AppText variant='hint' weight='semibold' color={colors.text} className='px-3.5'>
+            {t('common.today')}
+          </AppText>
+        )}
       </Touchable>
       {isPicking && (
         <DateDialog

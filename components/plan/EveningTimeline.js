@@ -65,7 +65,7 @@ export function EveningTimeline({ events, date, timeZone }) {
   return (
     <View className='gap-1'>
       {!isStacked && events.length > 1 && <TimelineBar events={events} />}
-      <View className={isStacked ? 'gap-2' : 'flex-row gap-1'}>
+      <View className={isStacked ? 'gap-2' : 'flex-row justify-between gap-1'}>
         {events.map(({ name, timeMs }, index) => {
           const dayShift = formatDayShift(timeMs, timeZone, date)
           return (
@@ -73,7 +73,7 @@ export function EveningTimeline({ events, date, timeZone }) {
               key={name}
               accessible
               className={
-                isStacked ? 'items-start' : `flex-1 ${getAlignmentClass(index, events.length)}`
+                isStacked ? 'items-start' : `shrink ${getAlignmentClass(index, events.length)}`
               }
             >
               <AppText variant='label' color={name === 'bestTime' ? colors.accentText : undefined}>
