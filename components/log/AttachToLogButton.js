@@ -6,7 +6,9 @@ import { formatPlaceName } from '../../localization/logText'
 import { selectLogsNewestFirst } from '../../store/selectors'
 import { findLogsOfCaptureEvening } from '../../utils/logs'
 import { Button } from '../ui/Button'
-import { ChoiceDialog } from './ChoiceDialog'
+import { Dialog } from '../ui/Dialog'
+import { Row } from '../ui/Row'
+import { Section } from '../ui/Section'
 
 /**
  * Opens the Log Editor with `capture` attached: a new log, or a choice among the logs of that
@@ -27,23 +29,27 @@ export function AttachToLogButton({ capture }) {
     [capture, logs, places]
   )
 
+  const closeDialog = () => setIsChoosing(false)
+
   function openEditor(logId) {
-    setIsChoosing(false)
+    closeDialog()
     navigation.navigate('LogEditor', { logId, captureId: capture.id })
   }
 
-  function createLogChoice(log) {
+  function renderLogRow(log) {
     const place = places[log.placeId]
-    return {
-      key: log.id,
-      icon: 'journal-outline',
-      label: t(`log.results.${log.result}`),
-      hint: t('log.timeAndPlace', {
-        time: formatClockTime(log.observedAt, place.timeZone),
-        place: formatPlaceName(place, formatters),
-      }),
-      onPress: () => openEditor(log.id),
-    }
+    return (
+      <Row
+        key={log.id}
+        icon='journal-outline'
+        label={t(`log.results.${log.result}`)}
+        hint={t('log.timeAndPlace', {
+          time: formatClockTime(log.observedAt, place.timeZone),
+          place: formatPlaceName(place, formatters),
+        })}
+        onPress={() => openEditor(log.id)}
+      />
+    )
   }
 
   if (isEditorOpen) return null
@@ -55,15 +61,17 @@ export function AttachToLogButton({ capture }) {
         onPress={() => (eveningLogs.length > 0 ? setIsChoosing(true) : openEditor())}
       />
       {isChoosing && (
-        <ChoiceDialog
+        <Dialog
           title={t('log.attach.action')}
           message={t('log.attach.message')}
-          choices={[
-            ...eveningLogs.map(createLogChoice),
-            { key: 'new', icon: 'add', label: t('log.new'), onPress: () => openEditor() },
-          ]}
-          onCancel={() => setIsChoosing(false)}
-        />
+          actions={<Button variant='secondary' title={t('common.cancel')} onPress={closeDialog} />}
+          onClose={closeDialog}
+        >
+          <Section>
+            {eveningLogs.map(renderLogRow)}
+            <Row icon='add' label={t('log.new')} onPress={() => openEditor()} />
+          </Section>
+        </Dialog>
       )}
     </>
   )

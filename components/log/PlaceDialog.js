@@ -1,14 +1,17 @@
+import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatPlaceName } from '../../localization/logText'
 import { selectActivePlace, selectSavedPlaces } from '../../store/selectors'
-import { colors } from '../theme'
-import { ChoiceDialog } from './ChoiceDialog'
+import { Button } from '../ui/Button'
+import { ChoiceRow } from '../ui/ChoiceRow'
+import { Dialog } from '../ui/Dialog'
 
 /** Offers the active place, the saved ones, and `originalPlaceId` even if it is neither. */
 export function PlaceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCancel }) {
   const formatters = useFormatters()
+  const { t, formatCoordinates } = formatters
   const places = useAppStore(
     useShallow((state) => {
       const originalPlace = state.places[originalPlaceId]
@@ -17,26 +20,24 @@ export function PlaceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCanc
     })
   )
 
-  function createChoice(place) {
-    const isSelected = place.id === selectedPlaceId
-    return {
-      key: place.id,
-      role: 'radio',
-      'aria-checked': isSelected,
-      label: formatPlaceName(place, formatters),
-      labelColor: isSelected ? colors.accentText : undefined,
-      hint: place.isMissing ? undefined : formatters.formatCoordinates(place),
-      icon: isSelected ? 'radio-button-on' : 'radio-button-off',
-      trailingIcon: null,
-      onPress: () => onSelect(place),
-    }
-  }
-
   return (
-    <ChoiceDialog
-      title={formatters.t('log.fields.place')}
-      choices={places.map(createChoice)}
-      onCancel={onCancel}
-    />
+    <Dialog
+      title={t('log.fields.place')}
+      message={places.length === 1 && t('log.onlyPlace')}
+      actions={<Button variant='secondary' title={t('common.cancel')} onPress={onCancel} />}
+      onClose={onCancel}
+    >
+      <View role='radiogroup'>
+        {places.map((place) => (
+          <ChoiceRow
+            key={place.id}
+            label={formatPlaceName(place, formatters)}
+            hint={!place.isMissing && formatCoordinates(place)}
+            isSelected={place.id === selectedPlaceId}
+            onPress={() => onSelect(place)}
+          />
+        ))}
+      </View>
+    </Dialog>
   )
 }

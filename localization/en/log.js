@@ -23,6 +23,7 @@ export default {
     witnessCount: 'Number of witnesses',
   },
   localTime: 'Local time, {{utcOffset}}',
+  onlyPlace: 'To log another place, first save it from “Change location” on Plan.',
   forecastFor: 'Forecast for the evening of {{date}}',
   chooseResult: 'Choose a result',
   notesPlaceholder: 'Horizon, haze, the shape of the crescent…',

@@ -9,6 +9,7 @@ const TAIF = buildPlace({
   elevationM: 2100,
 })
 const AFTER_MOONSET_MS = Date.parse('2027-02-07T19:30:00+03:00')
+const AIM_AT_MOON = { azimuthDeg: 252.7, altitudeDeg: 4.8, rollDeg: 0 }
 
 const LOGS = [
   buildLog({
@@ -106,17 +107,33 @@ test('editor and report', async ({ app, page }) => {
 
   await app.press(app.t('log.report'))
   await page.getByLabel(app.t('report.name')).fill('Maryam Idris')
-  await app.saveScreenshot('log-report')
+  await app.saveScrollingScreenshots('log-report')
 })
 
-test('stored captures', async ({ app }) => {
-  const captures = ['capture-1', 'capture-2', 'capture-3'].map((id) => buildCapture({ id }))
-  const logs = [
-    { ...LOGS[0], captureIds: ['capture-1'] },
-    { ...LOGS[1], captureIds: ['capture-2'] },
-  ]
-  await openLogTab(app, { logs, captures })
+test('captures', async ({ app, page }) => {
+  await app.open({
+    device: { nowMs: AFTER_MOONSET_MS },
+    places: [MAKKAH, TAIF],
+    logs: [LOGS[0], { ...LOGS[1], captureIds: ['missing-file'] }],
+    captures: [buildCapture({ id: 'missing-file' }), buildCapture({ id: 'unattached' })],
+  })
+  await app.press(app.t('plan.alignInSky'))
+  await app.setDeviceState({ aim: AIM_AT_MOON })
+  await page.evaluate(() => window.moonrimServices.motion.simulateSteadyAim())
+  await app.press(app.t('sky.capture'))
+  await app.press(app.t('log.attach.action'))
+  await app.saveScreenshot('log-attach')
+
   await openLog(app, 'optics')
+  await app.saveScreenshot('log-editor-capture')
+
   await pressRow(app, 'log.captures.add')
   await app.saveScreenshot('log-editor-stored-captures')
+  await app.press(new RegExp(app.t('log.captures.delete', { dateTime: '.*' })))
+  await app.saveScreenshot('log-editor-delete-capture')
+  await app.press(app.t('common.delete'))
+  await app.press(app.t('common.close'))
+
+  await app.press(app.t('common.save'))
+  await app.saveScreenshot('log-list-captures')
 })
