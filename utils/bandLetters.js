@@ -7,7 +7,7 @@ const TILE_SIZE_DEG = 20
 // and for each further one, and from a letter to the next of its band.
 const MIN_FIRST_CLEARANCE = 3.5
 const MIN_REPEAT_CLEARANCE = 8
-const MIN_SPACING = 150
+const MIN_SPACING = 125
 
 /**
  * One pass of a city-block distance transform. Lowers each cell of `distances` to one more than

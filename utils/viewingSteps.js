@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from './dates'
 import { getVisibleBestTime } from './evening'
 import { getUtcOffsetMinutes } from './localTime'
 
-const STEP_CHOICES_MIN = [5, 10, 15, 20, 30, 60, 120, 180, 360]
+const STEP_CHOICES_MIN = [5, 10, 15, 20, 30, 60, 120, 180, 240]
 const MAX_INTERVAL_COUNT = 6
 const TRACK_STEP_COUNT = 96
 

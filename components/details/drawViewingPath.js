@@ -1,4 +1,5 @@
-// The Moon's path over the horizon, at one scale in altitude and azimuth, with its steps timed.
+// The Moon's path over the horizon, with its steps timed. Altitude and azimuth share one scale,
+// unless the path is so wide that the picture would then reach past the zenith.
 import { Skia } from '@shopify/react-native-skia'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
@@ -27,12 +28,13 @@ function createView(track, width, height) {
   const minOffsetDeg = Math.min(...offsetsDeg)
   const maxOffsetDeg = Math.max(...offsetsDeg)
   const maxAltitudeDeg = Math.max(MIN_SPAN_DEG, ...track.map(({ altitudeDeg }) => altitudeDeg))
-  const scale = Math.min(
+  const azimuthScale = Math.min(
     (horizonY - TOP_INSET) / maxAltitudeDeg,
     (width - 2 * SIDE_INSET) / (maxOffsetDeg - minOffsetDeg)
   )
+  const scale = Math.max(azimuthScale, (horizonY - TOP_INSET) / 90)
   const project = ({ sunsetOffsetDeg, altitudeDeg }) => ({
-    x: width / 2 + (sunsetOffsetDeg - (minOffsetDeg + maxOffsetDeg) / 2) * scale,
+    x: width / 2 + (sunsetOffsetDeg - (minOffsetDeg + maxOffsetDeg) / 2) * azimuthScale,
     y: horizonY - Math.max(0, altitudeDeg) * scale,
   })
   return { width, horizonY, scale, project }
@@ -63,12 +65,17 @@ function sortByImportance(steps, mainStep) {
 
 function drawSteps(canvas, labels, { viewing, appearance, place }, view, { formatTime }) {
   const mainStep = viewing.steps.find(({ event }) => event === 'bestTime') ?? viewing.steps[0]
-  const marks = sortByImportance(viewing.steps, mainStep).map((step) => ({
-    ...view.project(step),
-    timeMs: step.timeMs,
-    isMain: step === mainStep,
-    radius: step === mainStep ? MOON_RADIUS : DOT_RADIUS,
-  }))
+  const moon = view.project(mainStep)
+  const marks = sortByImportance(viewing.steps, mainStep)
+    .map((step) => ({
+      ...view.project(step),
+      timeMs: step.timeMs,
+      isMain: step === mainStep,
+      radius: step === mainStep ? MOON_RADIUS : DOT_RADIUS,
+    }))
+    .filter(
+      ({ x, y, isMain }) => isMain || Math.hypot(x - moon.x, y - moon.y) > MOON_RADIUS + DOT_RADIUS
+    )
   for (const mark of marks) labels.reserveCircle(mark, mark.radius)
 
   for (const { x, y, timeMs, isMain, radius } of marks) {
@@ -97,11 +104,11 @@ export function drawViewingPath(canvas, details, { width, height, createLabel, f
 
   drawSky(canvas, { sun: { sunsetOffsetDeg: 0, altitudeDeg: TWILIGHT_SUN_ALTITUDE_DEG } }, view)
   drawAltitudeGrid(canvas, labels, view, formatters)
-  drawGround(canvas, labels, view, formatters)
   canvas.drawPath(
     Skia.Path.Polygon(track.map(view.project), false),
     createStrokePaint(applyOpacity(colors.text, 0.5), 1.2, [3, 4])
   )
   drawSteps(canvas, labels, details, view, formatters)
+  drawGround(canvas, labels, view, formatters)
   labels.draw(canvas)
 }

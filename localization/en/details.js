@@ -76,10 +76,10 @@ export default {
     },
     margins: {
       v: {
-        short: 'V {{margin}} short of “{{target}}”',
-        over: 'V {{margin}} over the limit',
-        justShort: 'V just short of “{{target}}”',
-        justOver: 'V just over the limit',
+        short: 'V is {{margin}} short of “{{target}}”',
+        over: 'V is {{margin}} over the limit',
+        justShort: 'V is just short of “{{target}}”',
+        justOver: 'V is just over the limit',
       },
       altitudeDeg: {
         short: 'Altitude {{margin}} short',

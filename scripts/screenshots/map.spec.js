@@ -23,7 +23,7 @@ async function openMap(app, page, place, planDate) {
 for (const [name, place, planDate] of SCENES) {
   test(`map: ${name}`, async ({ app, page }) => {
     await openMap(app, page, place, planDate)
-    await app.saveScreenshot(`map-${name}`)
+    await app.saveScrollingScreenshots(`map-${name}`)
   })
 }
 
@@ -33,4 +33,15 @@ test('map: zoomed and tapped', async ({ app, page }) => {
   await app.press(app.t('places.map.zoomIn'))
   await page.getByTestId('band-map').click({ position: { x: 290, y: 90 } })
   await app.saveScreenshot('map-zoomed')
+})
+
+test('map: shared image', async ({ app, page }) => {
+  await openMap(app, page, MAKKAH, '2027-02-07')
+  await app.press(app.t('map.share'))
+  await page.evaluate(() => {
+    const [{ bytes }] = window.moonrimServices.device.getState().sharedItems
+    const imageUrl = URL.createObjectURL(new Blob([bytes]))
+    document.body.innerHTML = `<img src="${imageUrl}" style="width: 100%" />`
+  })
+  await app.saveScreenshot('map-shared-image')
 })
