@@ -9,23 +9,31 @@ const MIN_LEADING_NAME_LENGTH = 4
 
 const RANKS = { name: 0, nameStart: 1, wordStart: 2, aliasStart: 3 }
 
+function getNameKeys(name) {
+  const { arabicKeys, nameKeys } = getCityTable()
+  return /[\u0600-\u06ff]/.test(name) ? arabicKeys : nameKeys
+}
+
 /** City indexes by rank, and by population within a rank. `countryIndexes`, a Set, is optional. */
 function findCityIndexes(name, countryIndexes) {
   const table = getCityTable()
-  const nameKeys = /[\u0600-\u06ff]/.test(name) ? table.arabicKeys : table.nameKeys
+  const nameKeys = getNameKeys(name)
   const [wholeName, nameStart, wordStart] = [`|${name}|`, `|${name}`, ` ${name}`]
 
-  function computeRank(keys, aliasKeys) {
+  function computeRank(keys, aliases) {
     if (keys.includes(nameStart)) return keys.includes(wholeName) ? RANKS.name : RANKS.nameStart
-    if (aliasKeys.includes(wholeName)) return RANKS.nameStart
+    if (aliases.includes(wholeName)) return RANKS.nameStart
     if (keys.includes(wordStart)) return RANKS.wordStart
-    return aliasKeys.includes(nameStart) ? RANKS.aliasStart : null
+    return aliases.includes(nameStart) ? RANKS.aliasStart : null
   }
 
+  const { aliasKeys } = table
   const indexesByRank = Object.keys(RANKS).map(() => [])
   for (let index = 0; index < nameKeys.length; index++) {
     if (countryIndexes && !countryIndexes.has(table.countryIndexes[index])) continue
-    const rank = computeRank(nameKeys[index], table.aliasKeys[index])
+    // Rejects nearly every city in two tests, before the four that ranking takes.
+    if (!nameKeys[index].includes(name) && !aliasKeys[index].includes(nameStart)) continue
+    const rank = computeRank(nameKeys[index], aliasKeys[index])
     if (rank !== null) indexesByRank[rank].push(index)
   }
   return indexesByRank.flatMap((indexes) => indexes.slice(0, MAX_RESULT_COUNT))
@@ -59,11 +67,13 @@ function findCountryCities(query) {
 /** 'austin texas': the list has no regions, so the whole name has to match. */
 function findLeadingName({ name }) {
   if (name.length < MIN_LEADING_NAME_LENGTH) return []
-  const { nameKeys, arabicKeys } = getCityTable()
   const wholeName = `|${name}|`
-  return [...nameKeys.keys()].filter(
-    (index) => nameKeys[index].includes(wholeName) || arabicKeys[index].includes(wholeName)
-  )
+  const nameKeys = getNameKeys(name)
+  const indexes = []
+  for (let index = 0; index < nameKeys.length; index++) {
+    if (nameKeys[index].includes(wholeName)) indexes.push(index)
+  }
+  return indexes
 }
 
 /** Cities whose name, optionally followed by a country, matches `text`; the best match first. */

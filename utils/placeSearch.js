@@ -3,15 +3,20 @@ import { readCoordinates } from './coordinates'
 import { normalizeSearchText } from './searchText'
 import { normalizeTypedText } from './typedNumbers'
 
+// A changed place is a new object, so an entry never goes stale.
+const searchNamesByPlace = new WeakMap()
+
+function getSearchName(place) {
+  if (!searchNamesByPlace.has(place)) searchNamesByPlace.set(place, normalizeSearchText(place.name))
+  return searchNamesByPlace.get(place)
+}
+
 function searchSavedPlaces(text, savedPlaces) {
   const query = normalizeSearchText(text)
   // A name may be all punctuation or emoji, which leaves no words to compare.
   if (query === '') return savedPlaces.filter((place) => place.name.includes(text.trim()))
   const words = query.split(' ')
-  return savedPlaces.filter((place) => {
-    const name = normalizeSearchText(place.name)
-    return words.every((word) => name.includes(word))
-  })
+  return savedPlaces.filter((place) => words.every((word) => getSearchName(place).includes(word)))
 }
 
 /**

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useIsRtl } from '../../hooks/useIsRtl'
 import { useCreateLabel } from '../drawing/useCreateLabel'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
@@ -16,6 +17,7 @@ const FOCUS_ZOOM = 16
 export function OutlineMap({ width, height, place, focusPosition, onPinChange }) {
   const { t, i18n } = useTranslation()
   const { language } = i18n
+  const isRtl = useIsRtl()
   const createLabel = useCreateLabel()
   const [viewport, setViewport] = useState(WORLD_VIEWPORT)
 
@@ -47,8 +49,12 @@ export function OutlineMap({ width, height, place, focusPosition, onPinChange })
         onPress={onPinChange}
         onViewportChange={setViewport}
       />
-      <View pointerEvents='none' className='absolute bottom-1.5 end-14 start-14 items-center'>
-        <View className='max-w-full flex-row items-center gap-1.5 rounded-chip bg-toolbar px-2.5 py-1'>
+      {/* Opposite the zoom buttons, which stay on the left in either reading direction. */}
+      <View
+        pointerEvents='none'
+        className={`absolute bottom-1.5 ${isRtl ? 'end-28 start-1.5 items-start' : 'end-1.5 start-28 items-end'}`}
+      >
+        <View className='max-w-full flex-row items-center gap-1.5 rounded-button bg-toolbar px-2.5 py-1'>
           <Icon name='cloud-offline-outline' size={14} color={colors.textSoft} />
           <AppText variant='hint' color={colors.textSoft} className='shrink'>
             {t('places.map.unavailable')}

@@ -1,7 +1,8 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useCreatePinDraft } from '../../hooks/useCreatePinDraft'
+import { getCityTable } from '../../utils/cities'
 import { createCityDraft } from '../../utils/placeDrafts'
 import { searchPlaces } from '../../utils/placeSearch'
 import { SearchField } from './SearchField'
@@ -16,6 +17,11 @@ export function PlaceSearch({ query, savedPlaces, onQueryChange, onSelect, child
     () => (query.trim() === '' ? null : searchPlaces(query, savedPlaces, language)),
     [language, query, savedPlaces]
   )
+
+  // Loads the city list now, so that the first keystroke does not wait for it.
+  useEffect(() => {
+    getCityTable()
+  }, [])
 
   const selectPosition = (position) => onSelect(createPinDraft(position))
   const selectCity = (city) => onSelect(createCityDraft(city))

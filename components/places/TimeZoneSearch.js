@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { View } from 'react-native'
 import { useTranslation } from 'react-i18next'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
@@ -7,8 +8,7 @@ import { formatTimeZone } from '../../localization/placeText'
 import { lookUpTimeZone, resolveTimeZone } from '../../utils/timeZones'
 import { searchTimeZones } from '../../utils/timeZoneSearch'
 import { AppText } from '../ui/AppText'
-import { Row } from '../ui/Row'
-import { Section } from '../ui/Section'
+import { ChoiceRow } from '../ui/ChoiceRow'
 import { SearchField } from './SearchField'
 
 function listSuggestions(timeZone, position, deviceTimeZone) {
@@ -44,18 +44,17 @@ export function TimeZoneSearch({ timeZone, position, onSelect }) {
       {matches.length === 0 ? (
         <AppText variant='hint'>{t('places.timeZoneSearch.noMatch')}</AppText>
       ) : (
-        <Section>
+        <View role='radiogroup'>
           {matches.map((match) => (
-            <Row
+            <ChoiceRow
               key={match.timeZone}
               label={formatTimeZone(match.timeZone, nowMs, formatters)}
               hint={match.cityName}
-              trailingIcon={match.timeZone === timeZone ? 'checkmark' : null}
-              aria-selected={match.timeZone === timeZone}
+              isSelected={match.timeZone === timeZone}
               onPress={() => onSelect(match.timeZone)}
             />
           ))}
-        </Section>
+        </View>
       )}
     </>
   )

@@ -15,7 +15,7 @@ const MIN_LABEL_ZOOM = 3
 const MAX_CANDIDATE_COUNT = 120
 const LABEL_SPACING = { x: 84, y: 26 }
 /** Clear of the frame's edges, the zoom buttons and the offline notice. */
-const LABEL_INSETS = { top: 6, right: 32, bottom: 50, left: 72 }
+const LABEL_INSETS = { top: 6, right: 32, bottom: 64, left: 32 }
 const LABEL_OFFSET_Y = 3
 const LABEL_STYLE = { size: 11, color: colors.textSoft, hasShadow: true }
 const CITY_DOT_RADIUS = 1.75

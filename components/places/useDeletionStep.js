@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { useAppStore, useSetting, useStoreApi } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
@@ -11,9 +12,8 @@ import {
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
+import { ChoiceRow } from '../ui/ChoiceRow'
 import { Notice } from '../ui/Notice'
-import { Row } from '../ui/Row'
-import { Section } from '../ui/Section'
 import { showToast } from '../ui/Toast'
 import { DelayedDeleteButton } from './DelayedDeleteButton'
 
@@ -88,20 +88,17 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
       title: t('places.deletion.reassign'),
       message: t('places.deletion.reassignMessage'),
       children: (
-        <Section>
+        <View role='radiogroup'>
           {otherPlaces.map((otherPlace) => (
-            <Row
+            <ChoiceRow
               key={otherPlace.id}
               label={otherPlace.name}
               hint={formatCoordinates(otherPlace)}
-              role='radio'
-              aria-checked={otherPlace === targetPlace}
-              icon={otherPlace === targetPlace ? 'radio-button-on' : 'radio-button-off'}
-              trailingIcon={null}
+              isSelected={otherPlace === targetPlace}
               onPress={() => setTargetPlace(otherPlace)}
             />
           ))}
-        </Section>
+        </View>
       ),
       actions: (
         <ButtonRow>

@@ -53,7 +53,7 @@ export function WorldMap({
         </View>
       </GestureDetector>
       {/* The map is never mirrored, so the buttons stay over the empty South Pacific. */}
-      <View className={`absolute bottom-1.5 gap-1.5 ${isRtl ? 'end-1.5' : 'start-1.5'}`}>
+      <View className={`absolute bottom-1.5 flex-row gap-1.5 ${isRtl ? 'end-1.5' : 'start-1.5'}`}>
         <IconButton
           variant='toolbar'
           icon='add'

@@ -27,7 +27,7 @@ test('first place', async ({ app }) => {
 test('search', async ({ app, page }) => {
   const search = (text) => fillField(page, app.t('places.search.label'), text)
   await openPicker(app)
-  await app.saveScreenshot('places-saved')
+  await app.saveScrollingScreenshots('places-saved')
   await search('lon')
   await app.saveScreenshot('places-search')
   await search('Tromsø')
