@@ -1,5 +1,6 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useCallback, useEffect } from 'react'
 import { useIsFocused } from '@react-navigation/native'
+import { useAppStore } from './useAppStore'
 import { useIsForeground } from './useIsForeground'
 import { useServices } from './useServices'
 
@@ -13,17 +14,22 @@ export function usePermission(serviceName) {
   const getStatus = service.getPermissionStatus ?? service.permissionStatus
   const isForeground = useIsForeground()
   const isFocused = useIsFocused()
-  const [status, setStatus] = useState(null)
+  const status = useAppStore((state) => state.permissionStatuses[serviceName] ?? null)
+  const setPermissionStatus = useAppStore((state) => state.setPermissionStatus)
+  const setStatus = useCallback(
+    (nextStatus) => setPermissionStatus(serviceName, nextStatus),
+    [serviceName, setPermissionStatus]
+  )
 
   useEffect(() => {
     if (isForeground && isFocused) getStatus().then(setStatus)
-  }, [getStatus, isForeground, isFocused])
+  }, [getStatus, isForeground, isFocused, setStatus])
 
   const requestPermission = useCallback(async () => {
     const nextStatus = await service.requestPermission()
     setStatus(nextStatus)
     return nextStatus
-  }, [service])
+  }, [service, setStatus])
 
   return { status, requestPermission }
 }

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla'
 import { createCaptureActions } from './actions/captureActions'
 import { createLogActions } from './actions/logActions'
+import { createNotificationActions } from './actions/notificationActions'
+import { createPermissionActions } from './actions/permissionActions'
 import { createPlaceActions } from './actions/placeActions'
 import { createReminderActions } from './actions/reminderActions'
 import { createRestoreActions } from './actions/restoreActions'
@@ -18,7 +20,7 @@ export function createAppStore(services) {
     const { load, flushWrites, commit } = createPersistence({ services, set, get })
     const revise = (kind, record, changes) =>
       reviseRecord(kind, record, changes, services.clock.now())
-    const context = { services, get, commit, revise }
+    const context = { services, get, set, commit, revise }
 
     return {
       ...createInitialState(),
@@ -29,6 +31,8 @@ export function createAppStore(services) {
       ...createCaptureActions(context),
       ...createLogActions(context),
       ...createReminderActions(context),
+      ...createNotificationActions(context),
+      ...createPermissionActions(context),
       ...createRestoreActions(context),
     }
   })

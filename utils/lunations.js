@@ -65,14 +65,22 @@ export function listLunations(place, fromDate, count, hijriAdjust) {
 }
 
 /**
- * The first lunation whose first crescent is on or after `fromDate`. Null if none comes within 13
- * lunations, as near the poles, or before MAX_DATE.
+ * Yields the lunations whose first crescent is on or after `fromDate`. Ends at MAX_DATE, or after
+ * 13 consecutive lunations without one, as near the poles.
  */
-export function findNextFirstCrescent(place, fromDate, hijriAdjust) {
-  let searchedCount = 0
+export function* generateFirstCrescents(place, fromDate, hijriAdjust) {
+  let emptyCount = 0
   for (const lunation of generateLunations(place, fromDate, hijriAdjust)) {
-    if (lunation.firstCrescent !== null) return lunation
-    if (++searchedCount === MAX_SEARCHED_LUNATION_COUNT) break
+    if (lunation.firstCrescent !== null) {
+      emptyCount = 0
+      yield lunation
+    } else if (++emptyCount === MAX_SEARCHED_LUNATION_COUNT) {
+      return
+    }
   }
-  return null
+}
+
+/** The first result of `generateFirstCrescents`, or null. */
+export function findNextFirstCrescent(place, fromDate, hijriAdjust) {
+  return generateFirstCrescents(place, fromDate, hijriAdjust).next().value ?? null
 }

@@ -24,3 +24,12 @@ test('deleteReminder persists', async () => {
 
   expect((await loadStateAfterRestart()).reminders).toEqual({})
 })
+
+test('deleteFiredReminders keeps the pending ones', async () => {
+  const firedReminder = buildReminder({ id: 'fired', fireAt: Date.parse('2027-01-09T14:25:00Z') })
+  const { store } = await createTestStore({ reminders: [firedReminder, buildReminder()] })
+
+  await store.getState().deleteFiredReminders()
+
+  expect(Object.keys(store.getState().reminders)).toEqual(['reminder-1'])
+})
