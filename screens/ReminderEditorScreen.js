@@ -84,7 +84,9 @@ export function ReminderEditorScreen({ navigation, route }) {
             value={draft.note}
             characterLimit={MAX_NOTE_LENGTH}
             error={errors.note && formatError(errors.note)}
+            multiline
             returnKeyType='done'
+            submitBehavior='blurAndSubmit'
             onChangeText={(note) => updateDraft({ note })}
           />
         </Panel>

@@ -17,10 +17,9 @@ import { Panel } from '../ui/Panel'
 import { PhaseGlyph } from '../ui/PhaseGlyph'
 
 const DUSK_SUN_ALTITUDE_DEG = -5
-const DUSK_COLORS = computeSkyColors(DUSK_SUN_ALTITUDE_DEG)
-/** The text lies on the dark part of the sky, and the afterglow below it, at any text size. */
-const UPPER_SKY_COLORS = DUSK_COLORS.slice(0, 3)
-const AFTERGLOW_COLORS = DUSK_COLORS.slice(2)
+const POLAR_SUN_ALTITUDES_DEG = { polar_day: 6, polar_night: -18 }
+/** The sky is split at this stop, so that text of any size stays on its dark part. */
+const AFTERGLOW_STOP_INDEX = 2
 const AFTERGLOW_STOP_POSITIONS = [0, 0.48, 0.82, 1]
 const AFTERGLOW_HEIGHT = 36
 const MOON_SIZE = 56
@@ -61,11 +60,14 @@ export function ReminderSummary({ place, evening, fireAt }) {
   const isStacked = useIsNarrow()
   const { headline, detail } = describeEvening(place, evening, formatters)
   const events = listEveningEvents(evening)
+  const skyColors = computeSkyColors(
+    POLAR_SUN_ALTITUDES_DEG[evening.visibilityStatus] ?? DUSK_SUN_ALTITUDE_DEG
+  )
   const utcOffset = formatters.formatUtcOffset(fireAt ?? evening.transit, place.timeZone)
 
   return (
     <Panel className='overflow-hidden'>
-      <LinearGradient colors={UPPER_SKY_COLORS}>
+      <LinearGradient colors={skyColors.slice(0, AFTERGLOW_STOP_INDEX + 1)}>
         <View className='flex-row items-center gap-3 pe-6 ps-4 pt-4'>
           <View accessible className='flex-1'>
             <FireTime place={place} date={evening.date} fireAt={fireAt} />
@@ -79,7 +81,7 @@ export function ReminderSummary({ place, evening, fireAt }) {
         </View>
       </LinearGradient>
       <LinearGradient
-        colors={AFTERGLOW_COLORS}
+        colors={skyColors.slice(AFTERGLOW_STOP_INDEX)}
         locations={AFTERGLOW_STOP_POSITIONS}
         style={{ height: AFTERGLOW_HEIGHT }}
       />
