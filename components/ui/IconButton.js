@@ -13,7 +13,7 @@ export function IconButton({ icon, label, color, variant = 'glass', ...props }) 
     <Touchable
       aria-label={label}
       pressedScale={0.9}
-      className={`h-11 w-11 grow-0 items-center justify-center rounded-full ${SURFACE_CLASSES[variant]}`}
+      className={`h-11 w-11 items-center justify-center rounded-full ${SURFACE_CLASSES[variant]}`}
       {...props}
     >
       <Icon name={icon} color={color} />

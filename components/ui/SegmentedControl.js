@@ -27,7 +27,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
           >
             <View
-              className={`grow justify-center rounded-[11px] px-2.5 py-1 ${isSelected ? 'bg-selection' : 'bg-transparent'}`}
+              className={`min-h-[38px] justify-center rounded-[11px] px-2.5 py-1 ${isSelected ? 'bg-selection' : 'bg-transparent'}`}
             >
               <AppText
                 weight={isSelected ? 'semibold' : 'regular'}

@@ -17,7 +17,6 @@ const PRESSED_OPACITY = 0.75
 export function Touchable({
   style,
   surfaceStyle,
-  className = '',
   pressedScale = 0.97,
   isDisabled = false,
   ...props
@@ -33,7 +32,6 @@ export function Touchable({
       <Pressable
         role='button'
         disabled={isDisabled}
-        className={`grow ${className}`}
         style={[surfaceStyle, isDisabled && { opacity: DISABLED_OPACITY }]}
         onPressIn={() => pressProgress.set(withSpring(1, SPRING_CONFIG))}
         onPressOut={() => pressProgress.set(withSpring(0, SPRING_CONFIG))}
