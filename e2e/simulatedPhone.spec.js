@@ -41,8 +41,21 @@ test('an Arabic device restarts the app right to left', async ({ app, page }) =>
   await expect(page.locator('html')).toHaveAttribute('dir', 'rtl')
 })
 
+test('dragging the sky downwards raises the aim', async ({ app, page }) => {
+  await app.open({ device: { aim: { altitudeDeg: 5 } } })
+  await app.press('Sky', 'tab')
+
+  await page.getByTestId('sky-view').hover({ position: { x: 100, y: 300 } })
+  await page.mouse.down()
+  await page.mouse.move(100, 400)
+  await page.mouse.up()
+
+  const aim = await page.evaluate(() => window.moonrimServices.device.getState().aim)
+  expect(aim.altitudeDeg).toBeGreaterThan(10)
+})
+
 test.describe('in a desktop window', () => {
-  test.use({ viewport: { width: 1440, height: 900 } })
+  test.use({ viewport: { width: 1280, height: 720 } })
 
   const findPhoneButton = (page, name) => page.frameLocator('iframe').getByRole('button', { name })
 
@@ -54,5 +67,14 @@ test.describe('in a desktop window', () => {
 
     await app.press('Erase all')
     await expect(findPhoneButton(page, app.t('onboarding.pickOnMap'))).toBeVisible()
+  })
+
+  test('the panel fires the sample reminder', async ({ app, page }) => {
+    await page.goto('/')
+    await app.press('Load sample data')
+
+    await app.press('Fire now')
+
+    await expect(page.getByRole('button', { name: 'Tap', exact: true })).toBeVisible()
   })
 })

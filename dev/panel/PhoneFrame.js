@@ -35,7 +35,10 @@ export function PhoneFrame({ size: { width, height, radius }, device }) {
   const scale = Math.min(1, (windowHeight - VERTICAL_MARGIN_PX) / height)
   return (
     <div style={{ flex: 'none', width: width * scale, height: height * scale }}>
-      <div className='phone' style={{ width, height, scale, borderRadius: radius }}>
+      <div
+        className='phone'
+        style={{ width, height, borderRadius: radius, transform: `scale(${scale})` }}
+      >
         <iframe title='Moonrim' src={window.location.href} width={width} height={height} />
         {device && <SystemBars device={device} />}
       </div>
