@@ -69,9 +69,14 @@ test.describe('in a desktop window', () => {
     await expect(findPhoneButton(page, app.t('onboarding.pickOnMap'))).toBeVisible()
   })
 
-  test('the panel fires the sample reminder', async ({ app, page }) => {
+  test('the panel fires a scheduled notification', async ({ app, page }) => {
     await page.goto('/')
-    await app.press('Load sample data')
+    await expect(findPhoneButton(page, app.t('onboarding.pickOnMap'))).toBeVisible()
+    await page.frames()[1].evaluate(async () => {
+      const { clock, notifications } = window.moonrimServices
+      await notifications.requestPermission()
+      await notifications.schedule({ id: '1', fireAt: clock.now() + 3_600_000, title: 'Sunset' })
+    })
 
     await app.press('Fire now')
 
