@@ -7,6 +7,7 @@ import {
 } from '../store/forms/logDraft'
 import { logSchema } from '../store/forms/logSchema'
 import { validateForm } from '../store/forms/validateForm'
+import { getCaptionTime } from '../utils/logs'
 import { useActivePlace, useAppStore, useStoreApi } from './useAppStore'
 import { useNow } from './useNow'
 import { useServices } from './useServices'
@@ -16,7 +17,7 @@ function createInitialDraft({ logId, captureId, placeId, observedAt }, state, { 
 
   const capture = state.captures[captureId]
   // A preview describes another time than that at which it was taken, perhaps a future one.
-  const timeMs = capture ? Math.min(capture.timeMs, capture.createdAt) : observedAt
+  const timeMs = capture ? Math.min(getCaptionTime(capture), capture.createdAt) : observedAt
   return createNewDraft({
     id: ids.createId(),
     placeId: capture?.placeId ?? placeId ?? state.appState.activePlaceId,

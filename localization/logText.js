@@ -4,7 +4,13 @@ export function formatPlaceName(place, { t }) {
   return place.isMissing ? t('log.unknownPlace') : place.name
 }
 
-/** '4 of 5, clear' */
+/** The coordinates to show under a place's name. Null if they are unknown, or are the name. */
+export function formatPlaceHint(place, { formatCoordinates }) {
+  const coordinates = formatCoordinates(place)
+  return place.isMissing || place.name === coordinates ? null : coordinates
+}
+
+/** 'Clear, 4 of 5' */
 export function describeSkyCondition(skyCondition, { t, formatNumber }) {
   return t(`log.skyConditions.${skyCondition}`, { rating: formatNumber(skyCondition) })
 }

@@ -3,7 +3,7 @@ import { findNextNewMoon, findPreviousNewMoon } from '../astronomy/phases'
 import { computeMoonPosition } from '../astronomy/positions'
 import { BEFORE_CONJUNCTION_WINDOW_MS } from '../astronomy/visibility'
 import { DAY_MS, HOUR_MS } from './dates'
-import { getEveningDate } from './localTime'
+import { getEveningDate, roundToMinute } from './localTime'
 
 /** The optional instants of a log, in the order in which they usually occur. */
 export const SIGHTING_TIME_FIELDS = ['firstSeenOpticsAt', 'firstSeenEyeAt', 'lastSeenAt']
@@ -61,6 +61,11 @@ export function createAgeCalculator() {
     }
     return (timeMs - conjunctionMs) / HOUR_MS
   }
+}
+
+/** The time in the caption of `capture`: a preview shows a computed event, which is rounded. */
+export function getCaptionTime({ isPreview, timeMs }) {
+  return isPreview ? roundToMinute(timeMs) : timeMs
 }
 
 /** The `logs` whose evening, each in the zone of its own place, is that of `capture`. */

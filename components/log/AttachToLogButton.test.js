@@ -21,6 +21,16 @@ test('a capture of a future preview makes a log of the time when it was taken', 
   expect(await readStoredLogs(services)).toMatchObject([{ observedAt: nowMs }])
 })
 
+test('a capture of a past preview makes a log of the time in its caption', async () => {
+  const services = await attachNewCapture({ device: { nowMs: NOW_MS } })
+
+  await selectOption('Result', 'clouded')
+  await pressControl('Save')
+
+  const bestTimeMs = Date.parse('2027-02-07T18:34:00+03:00')
+  expect(await readStoredLogs(services)).toMatchObject([{ observedAt: bestTimeMs }])
+})
+
 describe('with a log of that evening', () => {
   const options = { device: { nowMs: NOW_MS }, logs: [buildLog()] }
 

@@ -2,6 +2,7 @@ import { View } from 'react-native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatPlaceName } from '../../localization/logText'
+import { getCaptionTime } from '../../utils/logs'
 import { CaptureImage } from '../capture/CaptureImage'
 import { AppText } from '../ui/AppText'
 import { IconButton } from '../ui/IconButton'
@@ -16,7 +17,8 @@ export function CaptureRow({ capture, labelKey, note, action, onPress }) {
   const formatters = useFormatters()
   const { t, formatClockDateTime } = formatters
   const place = useAppStore((state) => state.places[capture.placeId])
-  const dateTime = formatClockDateTime(capture.timeMs, place.timeZone, {
+  const placeName = formatPlaceName(place, formatters)
+  const dateTime = formatClockDateTime(getCaptionTime(capture), place.timeZone, {
     hasWeekday: false,
     hasYear: true,
   })
@@ -33,7 +35,11 @@ export function CaptureRow({ capture, labelKey, note, action, onPress }) {
         <CaptureImage capture={capture} style={THUMBNAIL_STYLE} />
         <View className='flex-1'>
           <AppText>{dateTime}</AppText>
-          <AppText variant='hint'>{formatPlaceName(place, formatters)}</AppText>
+          <AppText variant='hint'>
+            {capture.isPreview
+              ? t('capture.caption.previewTitle', { place: placeName })
+              : placeName}
+          </AppText>
           {note ? <AppText variant='hint'>{note}</AppText> : null}
         </View>
       </Touchable>

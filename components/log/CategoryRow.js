@@ -1,4 +1,5 @@
 import { useMemo } from 'react'
+import { View } from 'react-native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { describeEvening } from '../../localization/eveningText'
@@ -26,7 +27,11 @@ export function CategoryRow({ draft: { id, observedAt }, place }) {
 
   return (
     <Row
-      leading={<CategoryBadge category={category} size={24} />}
+      leading={
+        <View className='w-5 items-center'>
+          <CategoryBadge category={category} size={26} />
+        </View>
+      }
       label={getHeadline()}
       hint={t('log.forecastFor', { date: formatDate(evening.date, { hasWeekday: false }) })}
     />

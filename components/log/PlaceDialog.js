@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
-import { formatPlaceName } from '../../localization/logText'
+import { formatPlaceHint, formatPlaceName } from '../../localization/logText'
 import { selectActivePlace, selectSavedPlaces } from '../../store/selectors'
 import { Button } from '../ui/Button'
 import { ChoiceRow } from '../ui/ChoiceRow'
@@ -11,7 +11,7 @@ import { Dialog } from '../ui/Dialog'
 /** Offers the active place, the saved ones, and `originalPlaceId` even if it is neither. */
 export function PlaceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCancel }) {
   const formatters = useFormatters()
-  const { t, formatCoordinates } = formatters
+  const { t } = formatters
   const places = useAppStore(
     useShallow((state) => {
       const originalPlace = state.places[originalPlaceId]
@@ -32,7 +32,7 @@ export function PlaceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCanc
           <ChoiceRow
             key={place.id}
             label={formatPlaceName(place, formatters)}
-            hint={!place.isMissing && formatCoordinates(place)}
+            hint={formatPlaceHint(place, formatters)}
             isSelected={place.id === selectedPlaceId}
             onPress={() => onSelect(place)}
           />

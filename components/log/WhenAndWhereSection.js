@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useToday } from '../../hooks/useNow'
-import { formatPlaceName } from '../../localization/logText'
+import { formatPlaceHint, formatPlaceName } from '../../localization/logText'
 import { changeObservedTime, changePlace } from '../../store/forms/logDraft'
 import { getLocalDate } from '../../utils/localTime'
 import { colors } from '../theme'
@@ -67,7 +67,7 @@ export function WhenAndWhereSection({ form: { draft, place, errors, setDraft } }
           icon='location-outline'
           label={t('log.fields.place')}
           value={formatPlaceName(place, formatters)}
-          hint={!place.isMissing && formatters.formatCoordinates(place)}
+          hint={formatPlaceHint(place, formatters)}
           onPress={() => setDialogName('place')}
         />
         {!place.isMissing && <CategoryRow draft={draft} place={place} />}
