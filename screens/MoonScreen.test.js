@@ -24,8 +24,8 @@ test.each([
   ['moonrise', '09:29'],
   ['transit', '15:55'],
   ['moonset', '22:27'],
-  ['next full moon', 'Sun 21 Feb'],
-  ['next new moon', 'Mon 8 Mar'],
+  ['next full moon', '21 Feb, 02:24'],
+  ['next new moon', '8 Mar, 12:30'],
 ])('shows the %s in the zone of the place', async (_, expectedText) => {
   await openMoon({ appState: { planDate: '2027-02-11' }, device: { timeZone: 'America/New_York' } })
 

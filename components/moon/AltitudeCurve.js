@@ -7,7 +7,7 @@ import { Drawing } from '../drawing/Drawing'
 import { useCreateLabel } from '../drawing/useCreateLabel'
 import { drawAltitudeCurve } from './drawAltitudeCurve'
 
-const HEIGHT = 96
+const HEIGHT = 90
 const TICK_HOURS = [6, 12, 18]
 
 /** The Moon's altitude through `moonDay`, with a marker at the instant of `moonState`. */

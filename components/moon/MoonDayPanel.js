@@ -21,11 +21,11 @@ export function MoonDayPanel({ place, moonDay, moonState }) {
   }))
 
   return (
-    <Panel className='gap-2 pb-3 pt-2'>
+    <Panel className='gap-1.5 pb-2.5 pt-2'>
       <View className='items-center'>
         <AltitudeCurve place={place} moonDay={moonDay} moonState={moonState} width={curveWidth} />
       </View>
-      <View className='mx-4 gap-2.5 border-t border-hairline pt-2.5'>
+      <View className='mx-3 gap-2.5 border-t border-hairline pt-2.5'>
         <StatStrip stats={stats} />
         {horizonStatus !== 'crosses_horizon' && (
           <AppText variant='hint' className='text-center'>

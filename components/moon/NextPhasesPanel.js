@@ -1,21 +1,23 @@
+import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
-import { getEventDate } from '../../utils/localTime'
-import { Panel } from '../ui/Panel'
+import { Row } from '../ui/Row'
+import { Section } from '../ui/Section'
 import { StatStrip } from '../ui/StatStrip'
 
-/** The next new and full moon, the sooner one first, and the Moon's distance. */
+/** The next new and full moon, the sooner one first, over the Moon's distance. */
 export function NextPhasesPanel({ moonState, timeZone }) {
-  const { t, formatDate, formatDistance, formatTime } = useFormatters()
-  const phaseStats = moonState.nextPhases.map(({ phaseName, timeMs }) => ({
+  const { t, formatDateTime, formatDistance } = useFormatters()
+  const stats = moonState.nextPhases.map(({ phaseName, timeMs }) => ({
     label: t(`moon.nextPhases.${phaseName}`),
-    value: formatDate(getEventDate(timeMs, timeZone)),
-    hint: formatTime(timeMs, timeZone),
+    value: formatDateTime(timeMs, timeZone, { hasWeekday: false }),
   }))
-  const distanceStat = { label: t('moon.distance'), value: formatDistance(moonState.distanceKm) }
 
   return (
-    <Panel className='px-4 py-3'>
-      <StatStrip stats={[...phaseStats, distanceStat]} />
-    </Panel>
+    <Section>
+      <View className='px-3 py-2.5'>
+        <StatStrip stats={stats} />
+      </View>
+      <Row label={t('moon.distance')} value={formatDistance(moonState.distanceKm)} />
+    </Section>
   )
 }

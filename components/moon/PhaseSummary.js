@@ -9,7 +9,7 @@ import { ShadedMoon } from './ShadedMoon'
 
 // The largest share of the window that leaves room for the figures under the image.
 const MAX_WIDTH_FRACTION = 0.72
-const MAX_HEIGHT_FRACTION = 0.305
+const MAX_HEIGHT_FRACTION = 0.3
 
 /** The Moon's image over its illumination, phase and age, between buttons that step the `date`. */
 export function PhaseSummary({ place, date, moonState, onDateChange }) {

@@ -26,7 +26,7 @@ test('Calendar: both views and the month picker', async ({ app }) => {
 
 test('Calendar: no first crescent', async ({ app }) => {
   await openCalendar(app, { places: [TROMSO], appState: { planDate: '2027-07-20' } })
-  await app.saveScreenshot('calendar-polar')
+  await app.saveScrollingScreenshots('calendar-polar')
 })
 
 test('Calendar: the last supported month', async ({ app }) => {

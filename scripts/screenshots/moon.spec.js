@@ -29,7 +29,7 @@ for (const [name, options] of Object.entries(SCENES)) {
   test(`Moon: ${name}`, async ({ app }) => {
     await app.open(options)
     await app.press(app.t('common.tabs.Moon'), 'tab')
-    await app.saveScreenshot(`moon-${name}`)
+    await app.saveScrollingScreenshots(`moon-${name}`)
   })
 }
 
