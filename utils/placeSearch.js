@@ -19,13 +19,17 @@ function searchSavedPlaces(text, savedPlaces) {
   return savedPlaces.filter((place) => words.every((word) => getSearchName(place).includes(word)))
 }
 
+/** A link, two numbers, or a number with no name before it, unlike 'Sector 9'. */
+function mayBeCoordinates(text) {
+  return /:\/\/|\d\D+\d|^.{0,2}\d/.test(normalizeTypedText(text))
+}
+
 /**
  * Everything that the search field's `text` can mean: `{ savedPlaces, cities, coordinates }`.
- * `coordinates` is the result of `readCoordinates`, or null for text without a digit or a link.
+ * `coordinates` is the result of `readCoordinates`, or null for text that is a name.
  */
 export function searchPlaces(text, savedPlaces, language) {
-  const mayBeCoordinates = /\d|:\/\//.test(normalizeTypedText(text))
-  const coordinates = mayBeCoordinates ? readCoordinates(text, language) : null
+  const coordinates = mayBeCoordinates(text) ? readCoordinates(text, language) : null
   return {
     savedPlaces: searchSavedPlaces(text, savedPlaces),
     cities: coordinates?.position ? [] : searchCities(text, language),

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useIsRtl } from '../../hooks/useIsRtl'
 import { useCreateLabel } from '../drawing/useCreateLabel'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
@@ -17,7 +16,6 @@ const FOCUS_ZOOM = 16
 export function OutlineMap({ width, height, place, focusPosition, onPinChange }) {
   const { t, i18n } = useTranslation()
   const { language } = i18n
-  const isRtl = useIsRtl()
   const createLabel = useCreateLabel()
   const [viewport, setViewport] = useState(WORLD_VIEWPORT)
 
@@ -39,6 +37,12 @@ export function OutlineMap({ width, height, place, focusPosition, onPinChange })
 
   return (
     <View>
+      <View className='flex-row items-center justify-center gap-1.5 bg-panel px-3 py-1.5'>
+        <Icon name='cloud-offline-outline' size={14} color={colors.textSecondary} />
+        <AppText variant='hint' className='shrink'>
+          {t('places.map.unavailable')}
+        </AppText>
+      </View>
       <WorldMap
         scene={scene}
         width={width}
@@ -49,18 +53,6 @@ export function OutlineMap({ width, height, place, focusPosition, onPinChange })
         onPress={onPinChange}
         onViewportChange={setViewport}
       />
-      {/* Opposite the zoom buttons, which stay on the left in either reading direction. */}
-      <View
-        pointerEvents='none'
-        className={`absolute bottom-1.5 ${isRtl ? 'end-28 start-1.5 items-start' : 'end-1.5 start-28 items-end'}`}
-      >
-        <View className='max-w-full flex-row items-center gap-1.5 rounded-button bg-toolbar px-2.5 py-1'>
-          <Icon name='cloud-offline-outline' size={14} color={colors.textSoft} />
-          <AppText variant='hint' color={colors.textSoft} className='shrink'>
-            {t('places.map.unavailable')}
-          </AppText>
-        </View>
-      </View>
     </View>
   )
 }

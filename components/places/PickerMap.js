@@ -17,7 +17,7 @@ export function PickerMap({ place, focusPosition, onPinChange }) {
 
   return (
     <Panel className='overflow-hidden'>
-      <View style={{ height }}>
+      <View style={{ minHeight: height }}>
         {/* After a timeout it stays mounted under the outline, since its tiles may still arrive. */}
         {canLoadTiles && (
           <View aria-hidden={isUnavailable} className='absolute inset-0'>

@@ -14,8 +14,9 @@ const PIN_OUTLINE_WIDTH = 3
 const MIN_LABEL_ZOOM = 3
 const MAX_CANDIDATE_COUNT = 120
 const LABEL_SPACING = { x: 84, y: 26 }
-/** Clear of the frame's edges, the zoom buttons and the offline notice. */
-const LABEL_INSETS = { top: 6, right: 32, bottom: 64, left: 32 }
+/** Keeps a name inside the frame. */
+const LABEL_INSETS = { top: 6, right: 32, bottom: 20, left: 32 }
+const ZOOM_BUTTON_AREA = { width: 130, height: 68 }
 const LABEL_OFFSET_Y = 3
 const LABEL_STYLE = { size: 11, color: colors.textSoft, hasShadow: true }
 const CITY_DOT_RADIUS = 1.75
@@ -51,7 +52,8 @@ function selectLabelledCities(frame, viewport, language) {
     const isColliding = labelledCities.some(
       (other) => Math.abs(other.x - x) < LABEL_SPACING.x && Math.abs(other.y - y) < LABEL_SPACING.y
     )
-    if (!isColliding && !city.isDistrict) labelledCities.push({ ...city, x, y })
+    const isUnderButtons = x < ZOOM_BUTTON_AREA.width && y > frame.height - ZOOM_BUTTON_AREA.height
+    if (!isColliding && !isUnderButtons && !city.isDistrict) labelledCities.push({ ...city, x, y })
   }
   return labelledCities
 }
