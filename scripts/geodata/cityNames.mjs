@@ -52,10 +52,11 @@ export function createArabicKeys(names) {
 /** Returns '' when GeoNames has no Arabic name, or several with no way to choose. */
 export function inferArabicName(city) {
   const names = listArabicNames(city)
-  const canChoose =
-    createSearchKeys(names).length === 1 || ARABIC_SPEAKING_COUNTRIES.includes(city.countryCode)
-  if (!canChoose) return ''
-  return names.find((name) => name.startsWith(ARABIC_ARTICLE)) ?? names[0] ?? ''
+  if (ARABIC_SPEAKING_COUNTRIES.includes(city.countryCode)) {
+    return names.find((name) => name.startsWith(ARABIC_ARTICLE)) ?? names[0] ?? ''
+  }
+  // In a foreign name, ى is the Egyptian or Uyghur spelling of ي.
+  return createSearchKeys(names).length === 1 ? names[0].replaceAll('ى', 'ي') : ''
 }
 
 /** Latin-script alternate names, for the cities where they are worth their size. */
