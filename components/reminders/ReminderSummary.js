@@ -23,6 +23,8 @@ const AFTERGLOW_STOP_INDEX = 2
 const AFTERGLOW_STOP_POSITIONS = [0, 0.48, 0.82, 1]
 const AFTERGLOW_HEIGHT = 36
 const MOON_SIZE = 56
+/** On a narrower screen the timeline would push the form's fields out of view. */
+const MIN_TIMELINE_WIDTH = 340
 
 function FireTime({ place, date, fireAt }) {
   const { t, formatTimeParts, formatDayShift } = useFormatters()
@@ -59,7 +61,7 @@ export function ReminderSummary({ place, evening, fireAt }) {
   const formatters = useFormatters()
   const isStacked = useIsNarrow()
   const { headline, detail } = describeEvening(place, evening, formatters)
-  const events = listEveningEvents(evening)
+  const events = useIsNarrow(MIN_TIMELINE_WIDTH) ? [] : listEveningEvents(evening)
   const skyColors = computeSkyColors(
     POLAR_SUN_ALTITUDES_DEG[evening.visibilityStatus] ?? DUSK_SUN_ALTITUDE_DEG
   )

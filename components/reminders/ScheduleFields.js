@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { MAX_OFFSET_MIN } from '../../store/forms/reminderSchema'
 import { AppSlider } from '../ui/AppSlider'
 import { AppText } from '../ui/AppText'
@@ -42,6 +43,7 @@ function DateField({ date, timeZone, error, onChange }) {
 
 function OffsetField({ offsetMin, error, onChange }) {
   const { t, formatNumber } = useFormatters()
+  const isStacked = useIsNarrow()
   const controlProps = {
     value: offsetMin,
     valueText: t('format.minutes', { value: formatNumber(offsetMin) }),
@@ -50,21 +52,20 @@ function OffsetField({ offsetMin, error, onChange }) {
     onChange,
   }
 
-  // The error comes last, so that the slider does not move under the finger when it appears.
+  // The slider must not move under the finger: nothing above it wraps with the value.
   return (
-    <View className='pt-1'>
-      <Row label={t('reminders.offset')}>
+    <View className='px-4 pt-2'>
+      <View className={isStacked ? 'gap-1' : 'flex-row items-center gap-3'}>
+        <AppText className={isStacked ? '' : 'flex-1'}>{t('reminders.offset')}</AppText>
         <Stepper label={t('reminders.offsetName')} {...controlProps} />
-      </Row>
-      <View className='px-4'>
-        <AppSlider label={t('reminders.offset')} {...controlProps} />
-        {error && (
-          <View className='pb-3'>
-            <FieldError message={error} />
-            <AppText variant='hint'>{t('reminders.errors.timePassedHint')}</AppText>
-          </View>
-        )}
       </View>
+      <AppSlider label={t('reminders.offset')} {...controlProps} />
+      {error && (
+        <View className='pb-3'>
+          <FieldError message={error} />
+          <AppText variant='hint'>{t('reminders.errors.timePassedHint')}</AppText>
+        </View>
+      )}
     </View>
   )
 }
