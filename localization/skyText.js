@@ -74,8 +74,11 @@ export function describeTimeMode({ isLive, timeMs, evening }, { t }) {
     : t('sky.time.preview')
 }
 
-/** The `title` and `lines` of a capture that describes `scene` and was taken at `takenAtMs`. */
-export function describeCapture({ place, evening, scene, isPreview, takenAtMs }, formatters) {
+/**
+ * The `title` and `lines` of a capture that describes `scene` and was taken at `takenAtMs`. A `pose`
+ * of null means that it shows the compass plot.
+ */
+export function describeCapture({ place, evening, scene, isPreview, takenAtMs, pose }, formatters) {
   const { t, formatClockDateTime, formatUtcOffset } = formatters
   const { category } = evening
   const timeMs = isPreview ? roundToMinute(scene.timeMs) : scene.timeMs
@@ -88,6 +91,7 @@ export function describeCapture({ place, evening, scene, isPreview, takenAtMs },
       `${formatInstant(timeMs)} · ${formatUtcOffset(timeMs, place.timeZone)}`,
       describeMoonPosition(scene.moon, formatters),
       category === 'none' ? verdict : t('capture.caption.category', { category, verdict }),
+      pose === null && t('capture.caption.magneticDial'),
       isPreview && t('capture.caption.previewNote', { dateTime: formatInstant(takenAtMs) }),
     ].filter(Boolean),
   }

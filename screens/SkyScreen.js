@@ -1,6 +1,5 @@
-import { useRef } from 'react'
+import { useState } from 'react'
 import { useIsFocused } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useTakeCapture } from '../components/capture/useTakeCapture'
 import { CompassPanel, MotionUnavailableBanner } from '../components/sky/CompassPanel'
@@ -8,15 +7,14 @@ import { FeedbackPanel } from '../components/sky/FeedbackPanel'
 import { SkyBackground } from '../components/sky/SkyBackground'
 import { SkyCanvas } from '../components/sky/SkyCanvas'
 import { SkyControls } from '../components/sky/SkyControls'
+import { SkyHeaderRow } from '../components/sky/SkyHeaderRow'
 import { SunWarning } from '../components/sky/SunWarning'
 import { TimeToolbar } from '../components/sky/TimeToolbar'
 import { TuningSheet } from '../components/sky/TuningSheet'
 import { useSkyCamera } from '../components/sky/useSkyCamera'
 import { useSkyViewport } from '../components/sky/useSkyViewport'
-import { IconButton } from '../components/ui/IconButton'
 import { useActivePlace } from '../hooks/useAppStore'
 import { useIsForeground } from '../hooks/useIsForeground'
-import { useIsNarrow } from '../hooks/useIsNarrow'
 import { useKeepAwake } from '../hooks/useKeepAwake'
 import { useSensorPose } from '../hooks/useSensorPose'
 import { useServices } from '../hooks/useServices'
@@ -24,31 +22,12 @@ import { useSkyScene } from '../hooks/useSkyScene'
 import { useSkyTime } from '../hooks/useSkyTime'
 import { useTuningEditor } from '../hooks/useTuningEditor'
 
-function AimingHeader({ onOpenTuning, ...feedbackProps }) {
-  const { t } = useTranslation()
-  const isNarrow = useIsNarrow()
-  return (
-    <View className='flex-row items-start gap-2'>
-      {!isNarrow && <View className='w-11' />}
-      <View className='flex-1 items-center'>
-        <FeedbackPanel {...feedbackProps} />
-      </View>
-      <IconButton
-        icon='options-outline'
-        variant='toolbar'
-        label={t('sky.tuning.title')}
-        onPress={onOpenTuning}
-      />
-    </View>
-  )
-}
-
 export function SkyScreen({ navigation, route }) {
   const { clock } = useServices()
   const place = useActivePlace()
   const isFocused = useIsFocused()
   const isActive = useIsForeground() && isFocused
-  const sheetRef = useRef(null)
+  const [isTuning, setIsTuning] = useState(false)
 
   const skyTime = useSkyTime(place, route.params?.alignRequestId)
   const { scene, declinationDeg, hasSunWarning } = useSkyScene(place, skyTime)
@@ -73,29 +52,53 @@ export function SkyScreen({ navigation, route }) {
     })
   }
 
-  const sunWarning = hasSunWarning && <SunWarning />
-  const header = isMotionUnavailable ? (
+  function finishTuning() {
+    setIsTuning(false)
+    tuningEditor.discardDraft()
+  }
+
+  function openLogEditor() {
+    navigation.navigate('LogEditor', { observedAt: clock.now(), placeId: place.id })
+  }
+
+  // Where space is short, "Log this" moves to the header so that it leaves the horizon free.
+  const header = (
     <>
-      <MotionUnavailableBanner />
-      {sunWarning}
-      <CompassPanel
-        place={place}
-        evening={skyTime.evening}
-        scene={scene}
-        declinationDeg={declinationDeg}
-      />
+      <SkyHeaderRow
+        onLog={layout.isCompact ? openLogEditor : null}
+        onOpenTuning={isMotionUnavailable ? null : () => setIsTuning(true)}
+      >
+        {isMotionUnavailable ? (
+          <MotionUnavailableBanner />
+        ) : (
+          <FeedbackPanel
+            poseStore={poseStore}
+            tuning={tuning}
+            moon={scene.moon}
+            isActive={isActive}
+          />
+        )}
+      </SkyHeaderRow>
+      {hasSunWarning && <SunWarning />}
+      {isMotionUnavailable && (
+        <CompassPanel
+          place={place}
+          evening={skyTime.evening}
+          scene={scene}
+          declinationDeg={declinationDeg}
+        />
+      )}
     </>
-  ) : (
-    <>
-      <AimingHeader
-        poseStore={poseStore}
-        tuning={tuning}
-        moon={scene.moon}
-        isActive={isActive}
-        onOpenTuning={() => sheetRef.current.show()}
-      />
-      {sunWarning}
-    </>
+  )
+  const footer = (
+    <TimeToolbar
+      place={place}
+      skyTime={skyTime}
+      moon={scene.moon}
+      isCapturing={isCapturing}
+      onCapture={captureView}
+      onLog={layout.isCompact ? null : openLogEditor}
+    />
   )
 
   return (
@@ -112,32 +115,24 @@ export function SkyScreen({ navigation, route }) {
       )}
       <SkyControls
         header={header}
-        footer={
-          <TimeToolbar
-            place={place}
-            skyTime={skyTime}
-            moon={isMotionUnavailable ? null : scene.moon}
-            isCapturing={isCapturing}
-            onCapture={captureView}
-            onLog={() =>
-              navigation.navigate('LogEditor', { observedAt: clock.now(), placeId: place.id })
-            }
-          />
-        }
+        footer={footer}
         isHeaderExpanded={isMotionUnavailable}
+        isFooterHidden={isTuning}
         maxSectionHeight={layout.maxSectionHeight}
         onHeaderHeight={layout.setTopInset}
         onFooterHeight={layout.setBottomInset}
       />
-      <TuningSheet
-        ref={sheetRef}
-        maxHeight={layout.maxSheetHeight}
-        editor={tuningEditor}
-        place={place}
-        poseStore={poseStore}
-        isCameraReady={camera.isReady}
-        onCalibrationStart={skyTime.followClock}
-      />
+      {isTuning && (
+        <TuningSheet
+          maxHeight={layout.maxSheetHeight}
+          editor={tuningEditor}
+          place={place}
+          poseStore={poseStore}
+          isCameraReady={camera.isReady}
+          onCalibrationStart={skyTime.followClock}
+          onClosed={finishTuning}
+        />
+      )}
     </View>
   )
 }

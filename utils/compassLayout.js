@@ -10,9 +10,6 @@ export const HORIZON_LABEL_OFFSET = 10
 const MINOR_TICK_LENGTH = 3
 const MAJOR_TICK_LENGTH = 7
 
-/** Keeps a label in the layout until all of it has left the screen. */
-const EDGE_MARGIN = 30
-
 /** Compass points outrank tens of degrees, which outrank fives. */
 function getLabelRank(azimuthDeg) {
   'worklet'
@@ -26,11 +23,10 @@ function getLabelRank(azimuthDeg) {
  */
 export function layoutCompass(projection, horizonY, labels) {
   'worklet'
-  if (Math.abs(horizonY) > projection.halfHeight + EDGE_MARGIN) return { ticks: [], labelBoxes: [] }
+  if (Math.abs(horizonY) > projection.halfHeight) return { ticks: [], labelBoxes: [] }
 
   const horizonDistance = projection.focalLength / projection.cosAltitude
-  const halfSpanDeg =
-    Math.atan((projection.halfWidth + EDGE_MARGIN) / horizonDistance) / RADIANS_PER_DEGREE
+  const halfSpanDeg = Math.atan(projection.halfWidth / horizonDistance) / RADIANS_PER_DEGREE
   const firstDeg = Math.ceil(projection.azimuthDeg - halfSpanDeg)
   const ticks = []
   const boxesByRank = [[], [], []]

@@ -7,6 +7,9 @@ const TIME_CONSTANT_S = 0.09
 /** A vector that moves less than this, about 0.006°, moves no pixel. */
 const MIN_VISIBLE_CHANGE = 1e-4
 
+/** A change of about 30° in one sample is no tremor, and vectors far apart do not mix well. */
+const MAX_SMOOTHED_CHANGE = 0.5
+
 function computeCrossProduct([ax, ay, az], [bx, by, bz]) {
   return [ay * bz - az * by, az * bx - ax * bz, ax * by - ay * bx]
 }
@@ -30,14 +33,14 @@ function mixBases(previous, next, weight) {
   const right = normalizeVector(
     computeCrossProduct(forward, mixVectors(previous.up, next.up, weight))
   )
-  // Opposite vectors cancel, and one NaN would stay in the filter for ever.
-  if (Number.isNaN(right[0])) return next
   return { forward, right, up: computeCrossProduct(right, forward) }
 }
 
-function hasVisiblyMoved(previous, next) {
-  const change = computeDistance(previous.forward, next.forward)
-  return change + computeDistance(previous.up, next.up) >= MIN_VISIBLE_CHANGE
+function measureChange(previous, next) {
+  return Math.max(
+    computeDistance(previous.forward, next.forward),
+    computeDistance(previous.up, next.up)
+  )
 }
 
 /**
@@ -55,13 +58,13 @@ export function createPoseFilter(platform, declinationDeg) {
     const sampleBasis = computeCameraBasis(rotation, platform, declinationDeg)
     const elapsedS = rotation.timestamp - previousTimestampS
     previousTimestampS = rotation.timestamp
-    // `elapsedS` is NaN for the first sample, which is taken as it is.
-    basis =
-      elapsedS >= 0
-        ? mixBases(basis, sampleBasis, 1 - Math.exp(-elapsedS / TIME_CONSTANT_S))
-        : sampleBasis
+    // `elapsedS` is NaN for the first sample.
+    const isContinuous = elapsedS >= 0 && measureChange(basis, sampleBasis) <= MAX_SMOOTHED_CHANGE
+    basis = isContinuous
+      ? mixBases(basis, sampleBasis, 1 - Math.exp(-elapsedS / TIME_CONSTANT_S))
+      : sampleBasis
 
-    if (reportedBasis !== null && !hasVisiblyMoved(reportedBasis, basis)) return null
+    if (reportedBasis && measureChange(reportedBasis, basis) < MIN_VISIBLE_CHANGE) return null
     reportedBasis = basis
     return convertBasisToPose(basis)
   }

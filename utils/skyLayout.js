@@ -19,7 +19,9 @@ export const PLANET_RADIUS = 6
 /** From the Moon's ring to the centre of the phase that is drawn beside it over the camera image. */
 const PHASE_OFFSET = 44
 const LABEL_GAP = 8
-const ARROW_DISTANCE = 80
+const MIN_ARROW_DISTANCE = 48
+const MAX_ARROW_DISTANCE = 80
+const ARROW_RADIUS = 16
 const GLOW_ALTITUDE_DEG = 38
 const ZENITH_PROBE_DEG = 0.01
 
@@ -84,14 +86,16 @@ function isPointInView(projection, viewport, point) {
  * The arrow follows the turn and the tilt of the feedback text. The great circle would lead over
  * the user's head to a Moon behind them.
  */
-function layoutArrow({ pose, rightDeg, upDeg }) {
+function layoutArrow({ pose, rightDeg, upDeg }, { height, topInset, bottomInset }) {
   'worklet'
+  const freeDistance = height / 2 - Math.max(topInset, bottomInset) - 2 * ARROW_RADIUS
+  const distance = Math.min(Math.max(freeDistance, MIN_ARROW_DISTANCE), MAX_ARROW_DISTANCE)
   const meanAltitude = convertToRadians(pose.altitudeDeg + upDeg / 2)
   const bearingDeg = computeBearingDeg(rightDeg * Math.abs(Math.cos(meanAltitude)), -upDeg)
   const bearing = convertToRadians(bearingDeg)
   return {
-    x: ARROW_DISTANCE * Math.sin(bearing),
-    y: -ARROW_DISTANCE * Math.cos(bearing),
+    x: distance * Math.sin(bearing),
+    y: -distance * Math.cos(bearing),
     bearingDeg,
   }
 }
@@ -106,9 +110,24 @@ function createSideLabelBox(label, { x, y }, radius) {
   return createLabelBox(label, x + radius + LABEL_GAP / 2, y, 0, 0.5)
 }
 
-/** The Moon's label always shows. Then come the Sun, the sunset point, planets and the compass. */
-function layoutLabels(labels, { moon, sun, sunsetPoint, planets, arrow }, compassBoxes) {
+/** A label that an edge cuts could be misread: 235° as 35°. */
+function isBoxInView(projection, viewport, { x, y, width, height }) {
   'worklet'
+  return (
+    isPointInView(projection, viewport, { x, y }) &&
+    isPointInView(projection, viewport, { x: x + width, y: y + height })
+  )
+}
+
+/**
+ * The Moon's label always shows, on the arrow if there is one. Then come the Sun, the sunset point,
+ * the planets and the compass.
+ */
+function layoutLabels(labels, { moon, sun, sunsetPoint, planets, arrow }, compassBoxes, isInView) {
+  'worklet'
+  const moonLabelBox = arrow
+    ? createLabelBox(labels.moon, arrow.x, arrow.y + ARROW_RADIUS, 0.5, 0)
+    : moon.labelBox
   const boxes = [
     sun && createSideLabelBox(labels.sun, sun, SUN_RADIUS),
     sunsetPoint &&
@@ -117,13 +136,13 @@ function layoutLabels(labels, { moon, sun, sunsetPoint, planets, arrow }, compas
     .concat(planets.map((point) => createSideLabelBox(labels[point.planet], point, PLANET_RADIUS)))
     .concat(compassBoxes)
   const obstacles = [
-    moon && moon.labelBox,
+    moonLabelBox,
     moon && createMarkerBox(moon, MOON_RADIUS),
     moon && createMarkerBox({ x: moon.phaseX, y: moon.y }, MOON_RADIUS),
-    arrow && createMarkerBox(arrow, MOON_RADIUS),
+    arrow && createMarkerBox(arrow, ARROW_RADIUS),
   ]
-  const keptBoxes = removeOverlappingBoxes(boxes.filter(Boolean), obstacles.filter(Boolean))
-  return moon ? keptBoxes.concat(moon.labelBox) : keptBoxes
+  const visibleBoxes = boxes.filter((box) => box && isInView(box))
+  return removeOverlappingBoxes(visibleBoxes, obstacles.filter(Boolean)).concat(moonLabelBox)
 }
 
 /**
@@ -147,7 +166,7 @@ export function layoutSky(aim, { scene, viewport, labels, isOverCamera }) {
       const point = projectMarker(projection, position)
       return point ? [{ planet: position.planet, x: point.x, y: point.y }] : []
     }),
-    arrow: isMoonInView ? null : layoutArrow(aim),
+    arrow: isMoonInView ? null : layoutArrow(aim, viewport),
   }
 
   return {
@@ -159,6 +178,8 @@ export function layoutSky(aim, { scene, viewport, labels, isOverCamera }) {
     crosshairRadius: projection.focalLength * Math.tan(convertToRadians(MAX_ALIGNED_OFFSET_DEG)),
     ticks: compass.ticks,
     trackSegmentEnds: layoutTrack(projection, scene.track),
-    labelBoxes: layoutLabels(labels, markers, compass.labelBoxes),
+    labelBoxes: layoutLabels(labels, markers, compass.labelBoxes, (box) =>
+      isBoxInView(projection, viewport, box)
+    ),
   }
 }

@@ -21,7 +21,7 @@ export function MotionUnavailableBanner() {
     <View
       accessible
       role='alert'
-      className={`flex-row items-center gap-3 px-4 py-2 ${TOOLBAR_CLASS}`}
+      className={`flex-row items-center gap-3 self-stretch px-4 py-2 ${TOOLBAR_CLASS}`}
     >
       <Icon name='compass-outline' size={24} color={colors.warning} />
       <View className='flex-1'>
@@ -54,8 +54,16 @@ export function CompassPanel({ place, evening, scene, declinationDeg }) {
   ]
 
   return (
-    <View className='grow justify-center gap-2.5'>
-      <View className={`gap-2 px-2 py-2.5 ${TOOLBAR_CLASS}`}>
+    <View className='grow gap-2 pb-2'>
+      <View className='grow items-center justify-center'>
+        <Drawing
+          width={size}
+          height={size}
+          draw={draw}
+          label={t('sky.compass.description', { bearing, altitude })}
+        />
+      </View>
+      <View className={`gap-2 px-3 py-2.5 ${TOOLBAR_CLASS}`}>
         <StatStrip stats={stats} />
         <AppText
           variant='hint'
@@ -66,14 +74,6 @@ export function CompassPanel({ place, evening, scene, declinationDeg }) {
             ? describeMoonDirection(computeMoonDirection(place, evening, scene.timeMs), formatters)
             : t('sky.feedback.belowHorizon')}
         </AppText>
-      </View>
-      <View className='grow items-center justify-center'>
-        <Drawing
-          width={size}
-          height={size}
-          draw={draw}
-          label={t('sky.compass.description', { bearing, altitude })}
-        />
       </View>
     </View>
   )

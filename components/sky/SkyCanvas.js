@@ -27,7 +27,7 @@ export function SkyCanvas({ poseStore, tuning, scene, viewport, isOverCamera }) 
     return poseStore.subscribe(publishAim)
   }, [aim, poseStore, tuning, scene])
 
-  const picture = useDerivedValue(() => recordSkyFrame(aim.get(), overlay), [overlay])
+  const picture = useDerivedValue(() => recordSkyFrame(aim.get(), overlay))
 
   return (
     <View

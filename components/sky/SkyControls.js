@@ -12,6 +12,7 @@ export function SkyControls({
   footer,
   maxSectionHeight,
   isHeaderExpanded,
+  isFooterHidden,
   onHeaderHeight,
   onFooterHeight,
 }) {
@@ -35,7 +36,7 @@ export function SkyControls({
       <ScrollView
         alwaysBounceVertical={false}
         indicatorStyle='white'
-        style={sectionStyle}
+        style={[sectionStyle, isFooterHidden && { opacity: 0 }]}
         contentContainerStyle={{ paddingBottom: EDGE_GAP }}
         onLayout={(event) => onFooterHeight(event.nativeEvent.layout.height)}
       >

@@ -1,6 +1,5 @@
 import { ActivityIndicator, View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
-import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { describeMoonPosition, describeTimeMode } from '../../localization/skyText'
 import { MINUTE_MS } from '../../utils/dates'
 import { getLocalDate, roundToMinute } from '../../utils/localTime'
@@ -12,9 +11,6 @@ import { LargeTime } from '../ui/LargeTime'
 import { TOOLBAR_CLASS } from '../ui/Panel'
 import { Touchable } from '../ui/Touchable'
 import { TimeSlider } from './TimeSlider'
-
-/** Below this width the Moon's position leaves the row of the time and the buttons. */
-const MIN_SINGLE_ROW_WIDTH = 375
 
 function CaptureButton({ isBusy, onPress }) {
   const { t } = useFormatters()
@@ -37,26 +33,29 @@ function CaptureButton({ isBusy, onPress }) {
   )
 }
 
-function MoonPosition({ moon, className }) {
+function MoonPosition({ moon }) {
   const formatters = useFormatters()
   const { t, formatAngle, formatAzimuth } = formatters
   return (
-    <View accessible aria-label={describeMoonPosition(moon, formatters)} className={className}>
+    <View
+      accessible
+      aria-label={describeMoonPosition(moon, formatters)}
+      className='max-w-full flex-row flex-wrap items-center gap-x-1.5'
+    >
       <AppText variant='label' color={colors.textSoft}>
         {t('sky.moon')}
       </AppText>
-      <AppText weight='semibold'>
+      <AppText variant='hint' weight='semibold' color={colors.text}>
         {`${formatAngle(moon.altitudeDeg)} · ${formatAzimuth(moon.azimuthDeg)}`}
       </AppText>
     </View>
   )
 }
 
-/** `skyTime` is the result of `useSkyTime`. Without `moon`, its position is not shown. */
+/** `skyTime` is the result of `useSkyTime`. "Log this" shows above the toolbar if there is `onLog`. */
 export function TimeToolbar({ place, skyTime, moon, isCapturing, onCapture, onLog }) {
   const formatters = useFormatters()
   const { t, formatTime, formatDate } = formatters
-  const isNarrow = useIsNarrow(MIN_SINGLE_ROW_WIDTH)
   const { timeZone } = place
   const { isLive, timeMs } = skyTime
   // The clock is truncated, as on the phone, and a computed time is rounded, as on Plan.
@@ -64,20 +63,18 @@ export function TimeToolbar({ place, skyTime, moon, isCapturing, onCapture, onLo
 
   return (
     <View className='gap-2 px-3'>
-      <View className='flex-row flex-wrap items-end justify-end gap-2'>
-        {moon && isNarrow && (
-          <MoonPosition moon={moon} className={`me-auto px-4 py-0.5 ${TOOLBAR_CLASS}`} />
-        )}
-        <View className='max-w-full rounded-full bg-toolbar'>
+      {onLog && (
+        <View className='flex-row justify-end'>
           <Button
             isPill
             variant='outline'
+            surfaceStyle={{ backgroundColor: colors.toolbar }}
             icon='create-outline'
             title={t('sky.logThis')}
             onPress={onLog}
           />
         </View>
-      </View>
+      )}
       <View className={`px-4 py-2.5 ${TOOLBAR_CLASS}`}>
         <View className='flex-row flex-wrap items-center justify-between gap-x-3'>
           <AppText
@@ -87,19 +84,17 @@ export function TimeToolbar({ place, skyTime, moon, isCapturing, onCapture, onLo
           >
             {describeTimeMode(skyTime, formatters)}
           </AppText>
-          <AppText variant='hint' color={colors.textSoft}>
-            {formatDate(getLocalDate(minuteMs, timeZone))}
-          </AppText>
+          <MoonPosition moon={moon} />
         </View>
-        <View className='flex-row flex-wrap items-center gap-x-2.5 pt-1'>
-          <View className='grow flex-row items-center justify-between gap-2'>
+        <View className='flex-row flex-wrap items-center justify-end gap-x-2 pt-1.5'>
+          <View className='min-w-[33%] flex-1 flex-row flex-wrap items-baseline gap-x-2'>
             <LargeTime timeMs={minuteMs} timeZone={timeZone} />
-            {moon && !isNarrow && <MoonPosition moon={moon} className='items-end' />}
+            <AppText variant='hint' color={colors.textSoft}>
+              {formatDate(getLocalDate(minuteMs, timeZone))}
+            </AppText>
           </View>
-          <View className='flex-row items-center gap-2.5'>
-            <Button isPill variant='secondary' title={t('sky.now')} onPress={skyTime.followClock} />
-            <CaptureButton isBusy={isCapturing} onPress={onCapture} />
-          </View>
+          <Button isPill variant='secondary' title={t('sky.now')} onPress={skyTime.followClock} />
+          <CaptureButton isBusy={isCapturing} onPress={onCapture} />
         </View>
         <TimeSlider
           range={skyTime.range}

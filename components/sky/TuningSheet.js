@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet'
@@ -24,7 +25,7 @@ const SHEET_STYLE = {
 function SheetHeader({ title, onBack, onClose, children }) {
   const { t } = useTranslation()
   return (
-    <View className='flex-row items-center gap-2 px-4 pt-2'>
+    <View className='flex-row items-center gap-2 px-4 pb-1 pt-2'>
       {onBack && <IconButton icon='chevron-back' label={t('common.back')} onPress={onBack} />}
       <View className='flex-1 flex-row flex-wrap items-center justify-between'>
         <AppText variant='heading' role='heading'>
@@ -104,17 +105,25 @@ function SheetContent({ editor, place, poseStore, isCameraReady, onCalibrationSt
 }
 
 /**
- * Opened by `ref.current.show()`. `maxHeight` keeps the crosshair in sight, and the backdrop is
- * clear, so the sky, the feedback and the app's toasts show through. Closing discards the draft.
+ * Opens when it is mounted. `maxHeight` keeps the crosshair in sight, and the backdrop is clear, so
+ * the sky, the feedback and the app's toasts show through.
  */
-export function TuningSheet({ ref, maxHeight, ...contentProps }) {
+export function TuningSheet({ maxHeight, onClosed, ...contentProps }) {
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
-  const close = () => ref.current.hide()
+  const isFocused = useIsFocused()
+  const sheetRef = useRef(null)
+  const close = () => sheetRef.current.hide()
+
+  // A tapped notification opens Plan underneath the sheet.
+  useEffect(() => {
+    if (isFocused) sheetRef.current.show()
+    else sheetRef.current.hide()
+  }, [isFocused])
 
   return (
     <ActionSheet
-      ref={ref}
+      ref={sheetRef}
       animated={!isMotionReduced}
       defaultOverlayOpacity={0}
       // A stray touch while aiming the phone must not discard the draft.
@@ -122,7 +131,7 @@ export function TuningSheet({ ref, maxHeight, ...contentProps }) {
       backdropProps={{ accessible: false, tabIndex: -1 }}
       useBottomSafeAreaPadding={false}
       containerStyle={SHEET_STYLE}
-      onClose={contentProps.editor.discardDraft}
+      onClose={onClosed}
     >
       <View style={{ maxHeight, paddingBottom: insets.bottom }} onAccessibilityEscape={close}>
         <SheetContent {...contentProps} onClose={close} />

@@ -1,5 +1,5 @@
 // The dial of an ordinary compass, with magnetic north at the top and the horizon at its rim.
-import { cosDeg, sinDeg } from '../../astronomy/angles'
+import { cosDeg, normalizeDeg, sinDeg } from '../../astronomy/angles'
 import { createLabelBox, removeOverlappingBoxes } from '../../utils/labelLayout'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { drawLabel } from '../drawing/labels'
@@ -66,11 +66,12 @@ function createMarkerLabelBox(label, { x, y }, isAbove) {
 
 /** Draws `scene` in a square of `size` whose top left corner is the origin. */
 export function drawCompassPlot(canvas, { scene, declinationDeg, size, createLabel, formatters }) {
-  const { t } = formatters
+  const { t, formatAzimuth } = formatters
   const { moon, sun, sunsetPoint } = scene
   const radius = size / 2 - LABEL_RING_WIDTH
   const locate = ({ azimuthDeg, altitudeDeg }) =>
     getDialPoint(azimuthDeg - declinationDeg, convertAltitudeToDistance(altitudeDeg, radius))
+  const moonBearingDeg = normalizeDeg(moon.azimuthDeg - declinationDeg)
   const moonPoint = locate(moon)
   const sunMarker = sun.isUp ? sun : sunsetPoint
   const sunPoint = sunMarker && locate(sunMarker)
@@ -79,16 +80,14 @@ export function drawCompassPlot(canvas, { scene, declinationDeg, size, createLab
   canvas.save()
   canvas.translate(size / 2, size / 2)
   drawDial(canvas, radius, createLabel, formatters)
-  drawRadialLine(
-    canvas,
-    moon.azimuthDeg - declinationDeg,
-    0,
-    radius,
-    createStrokePaint(colors.accentText, 2)
-  )
+  drawRadialLine(canvas, moonBearingDeg, 0, radius, createStrokePaint(colors.accentText, 2))
   canvas.drawCircle(0, 0, 3, createFillPaint(colors.accentText))
 
-  const moonLabel = createLabel(t('sky.moon'), { size: 13, weight: 'semibold', hasShadow: true })
+  const moonLabel = createLabel(t('sky.compass.moon', { bearing: formatAzimuth(moonBearingDeg) }), {
+    size: 13,
+    weight: 'semibold',
+    hasShadow: true,
+  })
   const labelBoxes = [createMarkerLabelBox(moonLabel, moonPoint, isMoonAbove)]
   canvas.drawCircle(moonPoint.x, moonPoint.y, MOON_RADIUS, createFillPaint(colors.panel))
   drawMoonPhase(canvas, { ...moon, ...moonPoint, radius: MOON_RADIUS })

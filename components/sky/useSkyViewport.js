@@ -1,8 +1,12 @@
 import { useMemo, useState } from 'react'
 import { useWindowDimensions } from 'react-native'
+import { useServices } from '../../hooks/useServices'
 
 /** The space that controls leave free above and below the centre of the crosshair. */
 const CROSSHAIR_CLEARANCE = 30
+
+/** In points of scaled text. */
+const MAX_COMPACT_WINDOW_HEIGHT = 740
 
 /**
  * The `viewport` of `layoutSky`, with the handlers that measure it and the heights that controls may
@@ -10,6 +14,7 @@ const CROSSHAIR_CLEARANCE = 30
  */
 export function useSkyViewport(fovDeg) {
   const windowSize = useWindowDimensions()
+  const fontScale = useServices().accessibility.getFontScale()
   const [measuredSize, setMeasuredSize] = useState(null)
   const [topInset, setTopInset] = useState(0)
   const [bottomInset, setBottomInset] = useState(0)
@@ -29,6 +34,7 @@ export function useSkyViewport(fovDeg) {
     handleLayout,
     setTopInset,
     setBottomInset,
+    isCompact: windowSize.height / fontScale <= MAX_COMPACT_WINDOW_HEIGHT,
     maxSectionHeight: height / 2 - CROSSHAIR_CLEARANCE,
     // The sheet covers the tab bar too.
     maxSheetHeight: windowSize.height - height / 2 - CROSSHAIR_CLEARANCE,

@@ -12,6 +12,7 @@ export default {
   caption: {
     previewTitle: '{{place}} · Preview',
     category: 'Category {{category}}: {{verdict}}',
-    previewNote: 'This preview was taken on {{dateTime}}',
+    previewNote: 'Taken {{dateTime}}',
+    magneticDial: 'The dial shows magnetic bearings',
   },
 }

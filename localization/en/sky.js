@@ -34,7 +34,8 @@ export default {
   },
   compass: {
     title: 'Motion unavailable',
-    hint: 'Use an ordinary compass to find the Moon.',
+    hint: 'Use an ordinary compass.',
+    moon: 'Moon {{bearing}}',
     magneticBearing: 'By compass',
     trueBearing: 'True bearing',
     altitude: 'Altitude',
@@ -54,7 +55,7 @@ export default {
   calibration: {
     title: 'Calibrate',
     instructions: 'Centre the crosshair on the real Sun or Moon in the camera picture, then tap.',
-    sunWarning: 'Watch the screen only. Never look at the Sun itself.',
+    sunWarning: 'Watch the screen only, never the Sun itself.',
     targets: { sun: 'It’s on the Sun', moon: 'It’s on the Moon' },
     needsCamera: 'Calibration needs the camera picture.',
     noTarget:

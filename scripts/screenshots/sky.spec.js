@@ -13,19 +13,25 @@ async function openSky(app, options) {
   await app.press(app.t('plan.alignInSky'))
 }
 
-test('aiming', async ({ app }) => {
+/** Turns the phone, and holds it there until the smoothing has caught up. */
+async function aimPhone({ app, page }, aim) {
+  await app.setDeviceState({ aim })
+  await page.evaluate(() => window.moonrimServices.motion.simulateSteadyAim())
+}
+
+test('aiming', async ({ app, page }) => {
   await openSky(app, { device: { nowMs: DUSK_MS, aim: AIM_NEAR_MOON } })
   await app.saveScreenshot('sky-close')
-  await app.setDeviceState({ aim: AIM_AT_MOON })
+  await aimPhone({ app, page }, AIM_AT_MOON)
   await app.saveScreenshot('sky-aligned')
-  await app.setDeviceState({ aim: { azimuthDeg: 95, altitudeDeg: 12, rollDeg: 15 } })
+  await aimPhone({ app, page }, { azimuthDeg: 95, altitudeDeg: 12, rollDeg: 15 })
   await app.saveScreenshot('sky-moon-behind')
-  await app.setDeviceState({ aim: AIM_NEAR_MOON })
+  await aimPhone({ app, page }, AIM_NEAR_MOON)
   await app.press(app.t('sky.capture'))
   await app.saveScreenshot('capture-gradient')
 })
 
-test('daylight, tuning and calibration', async ({ app }) => {
+test('daylight, tuning and calibration', async ({ app, page }) => {
   await openSky(app, { device: { aim: { azimuthDeg: 243, altitudeDeg: 19, rollDeg: -8 } } })
   await app.press(app.t('sky.now'))
   await app.saveScreenshot('sky-sun-up')
@@ -33,8 +39,7 @@ test('daylight, tuning and calibration', async ({ app }) => {
   await app.saveScreenshot('sky-tuning')
   await app.press(app.t('sky.calibration.title'))
   await app.saveScreenshot('sky-calibration')
-  await app.setDeviceState({ aim: { azimuthDeg: 190, altitudeDeg: 19, rollDeg: 0 } })
-  await app.saveScreenshot('sky-calibration-turned')
+  await aimPhone({ app, page }, { azimuthDeg: 190, altitudeDeg: 19, rollDeg: 0 })
   await app.press(app.t('sky.calibration.targets.sun'))
   await app.saveScreenshot('sky-calibration-refused')
 })
