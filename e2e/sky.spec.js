@@ -1,5 +1,5 @@
 import { categoryColors, colors } from '../components/theme'
-import { CAMERA_PICTURE_COLORS } from '../dev/fakes/cameraPicture'
+import { CAMERA_PICTURE_COLORS } from '../dev/fakes/cameraPictureColors'
 import { buildTuning } from '../tests/records'
 import { expect, test } from './appFixture'
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import * as positions from '../astronomy/positions'
 import { buildTuning, CAPE_TOWN, TROMSO } from '../tests/records'
 import { advanceTime, openTab, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
 import { aimAtBody, aimPhone, moveSlider, renderSky } from '../tests/skyActions'
@@ -112,6 +113,19 @@ describe('feedback', () => {
     expect(screen.getByText('Aligned')).toBeOnTheScreen()
   })
 
+  test('sensor samples evaluate no ephemeris series', async () => {
+    const services = await renderSky()
+    const spies = ['computeSunPosition', 'computeMoonPosition'].map((name) =>
+      jest.spyOn(positions, name)
+    )
+
+    await aimAtBody(services, 'Moon')
+    expect(spies.map((spy) => spy.mock.calls.length)).toEqual([0, 0])
+
+    await moveSlider('Time shown', 10)
+    expect(spies[0]).toHaveBeenCalled()
+  })
+
   test('it says when the Moon is below the horizon', async () => {
     await renderSky()
 
@@ -163,7 +177,7 @@ describe('Sun warning', () => {
 
 describe('without motion', () => {
   test('the compass plot gives the magnetic bearing', async () => {
-    // The Moon is at 259.6° true, and the declination is −26.8°.
+    // The Moon is at 259.6° true, and the declination is −26.9°.
     await renderSky({ places: [CAPE_TOWN], device: { isMotionAvailable: false } })
 
     expect(screen.getByText('Motion unavailable')).toBeOnTheScreen()

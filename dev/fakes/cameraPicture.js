@@ -1,14 +1,7 @@
 import { ImageFormat, Skia, TileMode } from '@shopify/react-native-skia'
 
 import { createFillPaint, createShaderPaint } from '../../components/drawing/paints'
-
-/** No part of the app draws in these colours, so a pixel test can tell the picture from overlays. */
-export const CAMERA_PICTURE_COLORS = {
-  zenith: '#06323d',
-  horizon: '#2a8c96',
-  skyline: '#2b0a33',
-  window: '#ff3df0',
-}
+import { CAMERA_PICTURE_COLORS } from './cameraPictureColors'
 
 const WIDTH = 900
 const HEIGHT = 1200

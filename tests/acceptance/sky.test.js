@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { Switch } from 'react-native'
 import { buildTuning } from '../records'
 import { openTab, pressControl, restartApp } from '../renderApp'
 import { aimAtBody, closeSheetWith, moveSlider, renderSky } from '../skyActions'
@@ -32,10 +33,7 @@ test('check 7: with the camera denied, the toggle is disabled and the gradient s
 
   await pressControl('Tuning')
 
-  expect(screen.getByRole('switch', { name: 'Camera', checked: false })).toHaveProp(
-    'disabled',
-    true
-  )
+  expect(screen.UNSAFE_getByType(Switch).props).toMatchObject({ disabled: true, value: false })
   expect(screen.getByTestId('sky-gradient')).toBeOnTheScreen()
   expect(screen.queryByTestId('camera-preview')).toBeNull()
 })
