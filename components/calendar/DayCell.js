@@ -61,7 +61,7 @@ export function DayCell({ calendarId, day, isToday, isPlanDate, onSelect }) {
       isDisabled={evening === null}
       pressedScale={0.92}
       style={{ alignSelf: 'stretch', flexGrow: 1 }}
-      className='p-[1.5px]'
+      className='grow p-[1.5px]'
       onPress={() => onSelect(date)}
     >
       <View

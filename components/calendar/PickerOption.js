@@ -9,7 +9,7 @@ export function PickerOption({ title, columnCount, height, isSelected, ...props 
       aria-label={title}
       aria-selected={isSelected}
       style={{ width: `${100 / columnCount}%`, height }}
-      className='min-h-12 p-0.5'
+      className='min-h-12 grow p-0.5'
       {...props}
     >
       <View
