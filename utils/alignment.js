@@ -3,7 +3,7 @@ import { computeSeparationDeg, normalizeDeg, normalizeSignedDeg } from '../astro
 export const MAX_ALIGNED_OFFSET_DEG = 2
 const MAX_CLOSE_OFFSET_DEG = 10
 
-export function applyTuningOffsets(pose, { azOffsetDeg, pitchOffsetDeg }) {
+function applyTuningOffsets(pose, { azOffsetDeg, pitchOffsetDeg }) {
   return {
     azimuthDeg: normalizeDeg(pose.azimuthDeg + azOffsetDeg),
     altitudeDeg: pose.altitudeDeg + pitchOffsetDeg,

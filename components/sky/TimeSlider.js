@@ -77,10 +77,11 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
         <AppText variant='hint' color={colors.textSoft} className='max-w-full'>
           {startLabel}
         </AppText>
-        <View className='min-w-3' style={{ flexGrow: 1 - sunsetFraction }} />
-        <AppText variant='hint' color={colors.textSoft} className='max-w-full'>
-          {endLabel}
-        </AppText>
+        <View className='max-w-full items-end ps-3' style={{ flexGrow: 1 - sunsetFraction }}>
+          <AppText variant='hint' color={colors.textSoft}>
+            {endLabel}
+          </AppText>
+        </View>
       </View>
     </LeftToRight>
   )

@@ -55,6 +55,22 @@ test('camera', async ({ app }) => {
   await app.saveScreenshot('capture-camera')
 })
 
+test('Photos denied', async ({ app }) => {
+  await openSky(app, { device: { nowMs: DUSK_MS, permissions: { photos: 'denied' } } })
+  await app.press(app.t('sky.capture'))
+  await app.press(app.t('capture.saveToPhotos'))
+  await app.saveScreenshot('capture-photos-denied')
+})
+
+test('capture file missing', async ({ app, page }) => {
+  await openSky(app, { device: { nowMs: DUSK_MS } })
+  await page.evaluate(() => {
+    window.moonrimServices.files.hasFile = () => false
+  })
+  await app.press(app.t('sky.capture'))
+  await app.saveScreenshot('capture-missing')
+})
+
 test('camera denied', async ({ app }) => {
   await openSky(app, { device: { nowMs: DUSK_MS, permissions: { camera: 'denied' } } })
   await app.press(app.t('sky.tuning.title'))
