@@ -55,8 +55,8 @@ test('tells a screen reader which categories the map has', async () => {
 test('shows the next conjunction on a mid-month date', async () => {
   await openMap({ planDate: '2027-01-22' })
 
-  expect(screen.getByText('Ramadan crescent · new moon 6 Feb 2027, 18:56')).toBeOnTheScreen()
-  expect(getSelectedEvening()).toHaveTextContent('Sun 7 Feb')
+  expect(screen.getByText('New moon 6 Feb 2027, 18:56')).toBeOnTheScreen()
+  expect(getSelectedEvening()).toHaveAccessibleName('Sunday 7 February')
 })
 
 test('shows the result of another evening', async () => {

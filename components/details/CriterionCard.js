@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { describeMargin, formatCriterionResult } from '../../localization/detailsText'
 import { categoryColors, colors } from '../theme'
 import { AppText } from '../ui/AppText'
@@ -45,25 +46,30 @@ function Margin({ margin }) {
   )
 }
 
-/** One result of `evaluateCriteria`. */
+/** One result of `evaluateCriteria`, as an item of a wrapping row. */
 export function CriterionCard({ criterion }) {
   const formatters = useFormatters()
   const { t } = formatters
+  const widthClass = useIsNarrow() ? 'w-full' : 'w-[45%] grow'
   const { id, result, isMet, margins } = criterion
   const { icon, color } = OPTICS_RESULT_STYLES[result] ?? (isMet ? MET_STYLE : NOT_MET_STYLE)
 
   return (
-    <Panel accessible testID={`criterion-${id}`} className='grow gap-2.5 p-3'>
-      <View className='gap-0.5'>
-        <AppText variant='heading'>{t(`details.criteria.rules.${id}.name`)}</AppText>
-        <View className='flex-row gap-1.5'>
-          <Icon name={icon} size={17} color={color} />
-          <AppText variant='hint' weight='semibold' color={color} className='flex-1'>
-            {formatCriterionResult(criterion, formatters)}
-          </AppText>
+    <Panel
+      accessible
+      testID={`criterion-${id}`}
+      className={`justify-between gap-2.5 p-3 ${widthClass}`}
+    >
+      <View className='gap-2.5'>
+        <View className='gap-0.5'>
+          <AppText variant='heading'>{t(`details.criteria.rules.${id}.name`)}</AppText>
+          <View className='flex-row items-center gap-1.5'>
+            <Icon name={icon} size={17} color={color} />
+            <AppText variant='hint' weight='semibold' color={color} className='flex-1'>
+              {formatCriterionResult(criterion, formatters)}
+            </AppText>
+          </View>
         </View>
-      </View>
-      <View className='grow gap-2.5'>
         {margins.map((margin) => (
           <Margin key={margin.quantity} margin={margin} />
         ))}

@@ -10,8 +10,8 @@ import { TableHeader, TableRow } from './Table'
 function PositionTable({ title, instant }) {
   const { t, formatAngle } = useFormatters()
   const columns = [
-    { title: t('details.positions.altitude'), widthClass: 'w-1/4' },
-    { title: t('details.positions.azimuth'), widthClass: 'w-1/4' },
+    { title: t('details.positions.altitude'), widthClass: 'w-[28%]' },
+    { title: t('details.positions.azimuth'), widthClass: 'w-[28%]' },
   ]
   return (
     <View className='pb-2 pt-1'>
@@ -20,9 +20,9 @@ function PositionTable({ title, instant }) {
         <TableRow
           key={body}
           columns={columns}
-          values={[
-            formatAngle(instant[body].altitudeDeg, 2),
-            formatAngle(instant[body].azimuthDeg, 2),
+          cells={[
+            { value: formatAngle(instant[body].altitudeDeg, 2) },
+            { value: formatAngle(instant[body].azimuthDeg, 2) },
           ]}
           name={t(`details.bodies.${body}`)}
           leading={

@@ -22,36 +22,36 @@ export function TableHeader({ title, columns }) {
 }
 
 /**
- * `leading`, then one of `values` under each of `columns`, which are `{ title, widthClass }`. Large
- * text stacks them. `name` is `leading` as a screen reader says it.
+ * `leading`, then one of `cells`, each `{ value, note }`, under each of `columns`, which are
+ * `{ title, widthClass }`. Large text stacks them. `name` is `leading` as a screen reader says it.
  */
-export function TableRow({ leading, columns, values, name, color, surfaceColor }) {
+export function TableRow({ leading, columns, cells, name, color, surfaceColor }) {
   const { t } = useFormatters()
   const isStacked = useIsNarrow()
-  const spokenCells = columns.map(({ title }, index) =>
-    t('details.namedValue', { name: title, value: values[index] })
-  )
+  const spokenCells = cells.flatMap(({ value, note }, index) => [
+    t('details.namedValue', { name: columns[index].title, value }),
+    note,
+  ])
   return (
     <View
       accessible
-      aria-label={[name, ...spokenCells].join(t('format.listSeparator'))}
-      className={`px-4 py-1.5 ${isStacked ? '' : 'flex-row items-center gap-1'}`}
+      aria-label={[name, ...spokenCells].filter(Boolean).join(t('format.listSeparator'))}
+      className={`px-4 py-1.5 ${isStacked ? '' : 'flex-row gap-1'}`}
       style={{ backgroundColor: surfaceColor }}
     >
       <View className={isStacked ? '' : 'flex-1'}>{leading}</View>
       {columns.map(({ title, widthClass }, index) => (
         <View
           key={title}
-          className={
-            isStacked
-              ? 'flex-row flex-wrap items-center justify-between gap-x-3'
-              : `items-end ${widthClass}`
-          }
+          className={isStacked ? 'flex-row flex-wrap items-baseline gap-x-3' : widthClass}
         >
           {isStacked && <AppText variant='hint'>{title}</AppText>}
-          <AppText isTabular color={color}>
-            {values[index]}
-          </AppText>
+          <View className={`max-w-full items-end ${isStacked ? 'grow' : ''}`}>
+            <AppText isTabular color={color}>
+              {cells[index].value}
+            </AppText>
+            {cells[index].note && <AppText variant='hint'>{cells[index].note}</AppText>}
+          </View>
         </View>
       ))}
     </View>

@@ -20,16 +20,18 @@ function StepRow({ step, columns, timeZone, date }) {
     step.event && t(`details.events.${step.event}`),
     formatDayShift(step.timeMs, timeZone, date),
   ].filter(Boolean)
-  const values = [
-    step.event === 'moonset' ? t('details.horizon') : formatAngle(step.altitudeDeg),
-    formatStepDirection(step, formatters),
-    formatAzimuth(step.azimuthDeg),
+  const cells = [
+    { value: step.event === 'moonset' ? t('details.horizon') : formatAngle(step.altitudeDeg) },
+    {
+      value: formatStepDirection(step, formatters),
+      note: t('details.steps.bearing', { azimuth: formatAzimuth(step.azimuthDeg) }),
+    },
   ]
 
   return (
     <TableRow
       columns={columns}
-      values={values}
+      cells={cells}
       color={color}
       surfaceColor={isBestTime ? BEST_TIME_SURFACE_COLOR : undefined}
       name={[time, ...notes].join(t('format.listSeparator'))}
@@ -56,9 +58,8 @@ export function ViewingSection({ details }) {
   const { timeZone } = details.place
   const { date } = details.evening
   const columns = [
-    { title: t('details.steps.height'), widthClass: 'w-[23%]' },
-    { title: t('details.steps.side'), widthClass: 'w-[30%]' },
-    { title: t('details.steps.bearing'), widthClass: 'w-[21%]' },
+    { title: t('details.steps.height'), widthClass: 'w-1/4' },
+    { title: t('details.steps.direction'), widthClass: 'w-[44%]' },
   ]
 
   return (

@@ -14,9 +14,12 @@ export function drawAltitudeGrid(canvas, labels, { width, horizonY, scale }, { f
   for (let altitudeDeg = stepDeg; altitudeDeg <= maxAltitudeDeg; altitudeDeg += stepDeg) {
     const y = horizonY - altitudeDeg * scale
     canvas.drawLine(0, y, width, y, paint)
-    labels.addLabel(formatDegrees(altitudeDeg), { size: 11, color: colors.textSoft }, [
-      { x: LABEL_INSET, y, anchorX: 0, anchorY: 1 },
-      { x: width - LABEL_INSET, y, anchorX: 1, anchorY: 1 },
-    ])
+    const positions = [0, 1, 0.5].map((anchorX) => ({
+      x: LABEL_INSET + anchorX * (width - 2 * LABEL_INSET),
+      y,
+      anchorX,
+      anchorY: 1,
+    }))
+    labels.addLabel(formatDegrees(altitudeDeg), { size: 11, color: colors.textSoft }, positions)
   }
 }

@@ -1,17 +1,19 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { formatCrescentName } from '../../localization/eveningText'
+import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { SegmentedControl } from '../ui/SegmentedControl'
 
-/** More dates than this fit on one line only without their month. */
-const MAX_FULL_DATE_COUNT = 3
+/** The width that a date needs to be shown with its month. */
+const FULL_DATE_WIDTH = 125
 
 /** Names the crescent of `lunation`, a result of `findMapEvenings`, and offers its evenings. */
 export function EveningSelector({ lunation, timeZone, mapDate, onChange }) {
   const formatters = useFormatters()
   const { t, formatDate, formatDateTime } = formatters
-  const hasMonth = lunation.mapDates.length <= MAX_FULL_DATE_COUNT
+  const hasMonth = !useIsNarrow(lunation.mapDates.length * FULL_DATE_WIDTH)
   const options = lunation.mapDates.map((date) => ({
     value: date,
     label: formatDate(date, { hasMonth }),
@@ -20,15 +22,24 @@ export function EveningSelector({ lunation, timeZone, mapDate, onChange }) {
 
   return (
     <View className='gap-2'>
-      <AppText variant='hint' className='text-center'>
-        {t('map.lunation', {
-          crescentName: formatCrescentName(lunation, formatters),
-          dateTime: formatDateTime(lunation.conjunction, timeZone, {
-            hasWeekday: false,
-            hasYear: true,
-          }),
-        })}
-      </AppText>
+      <View accessible className='flex-row flex-wrap justify-center gap-x-2'>
+        <AppText
+          variant='hint'
+          weight='semibold'
+          color={colors.text}
+          className='max-w-full text-center'
+        >
+          {formatCrescentName(lunation, formatters)}
+        </AppText>
+        <AppText variant='hint' className='max-w-full text-center'>
+          {t('map.newMoon', {
+            dateTime: formatDateTime(lunation.conjunction, timeZone, {
+              hasWeekday: false,
+              hasYear: true,
+            }),
+          })}
+        </AppText>
+      </View>
       <SegmentedControl
         label={t('map.evenings')}
         options={options}

@@ -1,7 +1,7 @@
 export default {
   title: 'Where it can be seen',
   evenings: 'Evening',
-  lunation: '{{crescentName}} · new moon {{dateTime}}',
+  newMoon: 'New moon {{dateTime}}',
   share: 'Share the map',
   computing: 'Working out the map',
   picture:
