@@ -11,7 +11,7 @@ describe('describeMargin', () => {
   test.each([
     [buildMargin('altitudeDeg', 4.62, 5), 'Altitude 0.4° short', '4.62°, needs 5°'],
     [buildMargin('elongationDeg', 8.39, 6.4), 'Elongation 2.0° over', '8.39°, needs 6.4°'],
-    [buildMargin('v', 4.24, 5.65, 'naked_eye'), 'V 1.41 short of “By eye”', '4.24, needs 5.65'],
+    [buildMargin('v', 4.24, 5.65, 'naked_eye'), 'V is 1.41 short of “By eye”', '4.24, needs 5.65'],
     [buildMargin('ageHours', -0.7, 0), 'New moon 0.7 h after sunset', null],
     [buildMargin('lagMin', -6, 0), 'Moonset 6 min before sunset', null],
     [buildMargin('lagMin', 45, 0), 'Moonset 45 min after sunset', null],

@@ -1,4 +1,4 @@
-// The conjunctions are those of the US Naval Observatory: 2027-01-07 20:24 and 2027-02-06 15:56 UTC.
+// Conjunctions by astronomy-engine 2.1.19: 2027-01-07 20:25 and 2027-02-06 15:57 UTC.
 import { buildPlace, LONDON, MAKKAH, TROMSO } from '../tests/records'
 import { computeMapEvening, findMapEvenings } from './mapEvenings'
 
