@@ -49,7 +49,8 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
   const getFraction = (instantMs) => (instantMs - range.startMs) / (range.endMs - range.startMs)
   const stops = listTrackStops(range, evening)
   const [startLabel, endLabel] = listScaleLabels(range, evening, timeZone, formatters)
-  const sunsetFraction = getFraction(evening.sunset ?? range.startMs)
+  const maxValue = convertTimeToSliderValue(range, range.endMs)
+  const sunsetValue = convertTimeToSliderValue(range, evening.sunset ?? range.startMs)
 
   return (
     <LeftToRight>
@@ -65,7 +66,7 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
           label={formatters.t('sky.time.slider')}
           valueText={valueText}
           min={0}
-          max={convertTimeToSliderValue(range, range.endMs)}
+          max={maxValue}
           value={convertTimeToSliderValue(range, timeMs)}
           minimumTrackTintColor='transparent'
           maximumTrackTintColor='transparent'
@@ -73,11 +74,11 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
         />
       </View>
       <View pointerEvents='none' className='-mt-2 flex-row flex-wrap'>
-        <View style={{ flexGrow: sunsetFraction }} />
+        <View style={{ flexGrow: sunsetValue }} />
         <AppText variant='hint' color={colors.textSoft} className='max-w-full'>
           {startLabel}
         </AppText>
-        <View className='max-w-full items-end ps-3' style={{ flexGrow: 1 - sunsetFraction }}>
+        <View className='max-w-full items-end ps-3' style={{ flexGrow: maxValue - sunsetValue }}>
           <AppText variant='hint' color={colors.textSoft}>
             {endLabel}
           </AppText>
