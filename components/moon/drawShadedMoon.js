@@ -40,7 +40,7 @@ function createMapShader(image) {
  * Fills a square of `size` points at the origin with the Moon of `appearance`, a result of
  * `computeMoonAppearance`. `pixelRatio` is the number of pixels per point.
  */
-export function drawShadedMoon(canvas, { albedoMap, elevationMap, appearance, size, pixelRatio }) {
+export function drawShadedMoon(canvas, { albedoMap, appearance, size, pixelRatio }) {
   const { illumPct, brightLimbDeg, northPoleDeg, librationLonDeg, librationLatDeg } = appearance
   const radius = size / 2
   const phaseAngleDeg = computeDrawnPhaseAngleDeg(appearance, radius)
@@ -60,7 +60,6 @@ export function drawShadedMoon(canvas, { albedoMap, elevationMap, appearance, si
   }
   const shader = moonEffect.makeShaderWithChildren(processUniforms(moonEffect, uniforms), [
     createMapShader(albedoMap),
-    createMapShader(elevationMap),
   ])
   canvas.drawRect(Skia.XYWHRect(0, 0, size, size), createShaderPaint(shader))
 }

@@ -26,22 +26,15 @@ const projectOnDisc = (latDeg, lonDeg) => ({
 const MARE_CRISIUM = projectOnDisc(16.2, 59.1)
 const TYCHO = projectOnDisc(-43.3, -11.2)
 
-function loadImage(fileName) {
-  const bytes = readFileSync(require.resolve(`../../assets/${fileName}`))
-  return Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes))
-}
-
-const maps = {
-  albedoMap: loadImage('moon-albedo.jpg'),
-  elevationMap: loadImage('moon-elevation.png'),
-}
+const albedoBytes = readFileSync(require.resolve('../../assets/moon-albedo.jpg'))
+const albedoMap = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(albedoBytes))
 
 /** Returns the grey `level` and the `alpha` at `x`, `y`, in disc radii with y up. */
 function renderPixel(appearance, { x, y }) {
   const surface = Skia.Surface.Make(1, 1)
   const canvas = surface.getCanvas()
   canvas.translate(-Math.floor((SIZE * (1 + x)) / 2), -Math.floor((SIZE * (1 - y)) / 2))
-  drawShadedMoon(canvas, { ...maps, appearance, size: SIZE, pixelRatio: 1 })
+  drawShadedMoon(canvas, { albedoMap, appearance, size: SIZE, pixelRatio: 1 })
   const format = {
     width: 1,
     height: 1,

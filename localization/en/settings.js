@@ -67,7 +67,7 @@ export default {
       geonames: { name: 'GeoNames', use: 'Cities, under the CC BY 4.0 licence' },
       nasa: {
         name: 'NASA Lunar Reconnaissance Orbiter',
-        use: 'The maps of the Moon’s surface and relief',
+        use: 'The map of the Moon',
       },
       naturalEarth: { name: 'Natural Earth', use: 'The land outline' },
       magneticModel: {
