@@ -1,0 +1,111 @@
+export default {
+  new: 'Nouvelle observation',
+  edit: 'Modifier l’observation',
+  timeAndPlace: '{{time}} · {{place}}',
+  unknownPlace: 'Lieu inconnu',
+  empty: {
+    title: 'Aucune observation',
+    message: 'Notez chaque soir où vous cherchez le croissant, même si vous ne voyez rien.',
+  },
+  summary: { evenings: 'Soirées', seen: 'Vus', youngest: 'Plus jeune', none: 'Aucun' },
+  sections: {
+    whenAndWhere: 'Quand et où',
+    observation: 'Ce que vous avez vu',
+    captures: 'Captures',
+  },
+  fields: {
+    date: 'Date',
+    time: 'Heure',
+    place: 'Lieu',
+    result: 'Résultat',
+    optics: 'Instrument',
+    skyCondition: 'Ciel',
+    notes: 'Notes',
+    firstSeenOpticsAt: 'Aperçu à l’instrument',
+    firstSeenEyeAt: 'Aperçu à l’œil nu',
+    lastSeenAt: 'Perdu de vue',
+    witnessCount: 'Nombre de témoins',
+  },
+  localTime: 'Heure locale, {{utcOffset}}',
+  onlyPlace:
+    'Pour un autre lieu, enregistrez-le d’abord depuis «\u00a0Changer de lieu\u00a0», dans Prévision.',
+  forecastFor: 'Prévision pour le soir du {{date}}',
+  chooseResult: 'Choisir un résultat',
+  notesPlaceholder: 'Horizon, brume, forme du croissant…',
+  results: {
+    naked_eye: 'Vu à l’œil nu',
+    optics: 'Vu à l’instrument',
+    not_seen: 'Non vu',
+    clouded: 'Ciel couvert',
+  },
+  optics: { none: 'Aucun', binoculars: 'Jumelles', telescope: 'Télescope' },
+  skyConditions: {
+    1: 'Très mauvais, {{rating}} sur 5',
+    2: 'Mauvais, {{rating}} sur 5',
+    3: 'Moyen, {{rating}} sur 5',
+    4: 'Dégagé, {{rating}} sur 5',
+    5: 'Limpide, {{rating}} sur 5',
+  },
+  details: {
+    title: 'Détails du rapport',
+    hint: 'Facultatif\u00a0: heures et témoins',
+    addTime: 'Ajouter',
+    clearTime: 'Effacer «\u00a0{{name}}\u00a0»',
+  },
+  conflicts: {
+    below_horizon: 'La Lune était sous l’horizon à {{time}}.',
+    before_conjunction:
+      'À {{time}}, il n’y avait pas encore de croissant\u00a0: la nouvelle lune a lieu le {{conjunction}}.',
+  },
+  conflictWarning:
+    '{{conflict}} Vérifiez la date, l’heure et le lieu. Vous pouvez tout de même enregistrer.',
+  errors: {
+    summary: 'Non enregistré. Vérifiez les champs signalés.',
+    future: 'Cette heure est dans le futur. Une observation décrit ce qui a déjà eu lieu.',
+    resultRequired: 'Indiquez ce que vous avez vu.',
+    opticRequired: '«\u00a0Vu à l’instrument\u00a0» suppose des jumelles ou un télescope.',
+    notesTooLong: 'Limitez les notes à {{limit}} caractères.',
+    timeWithoutSighting:
+      'D’après le résultat, rien n’a été vu. Modifiez-le ou effacez cette heure.',
+    timeWithoutOptic: 'Choisissez l’instrument utilisé ou effacez cette heure.',
+    timeWithoutEye:
+      'Le résultat n’est pas «\u00a0Vu à l’œil nu\u00a0». Modifiez-le ou effacez cette heure.',
+    lastSeenTooEarly: 'Cette heure précède celle où vous avez aperçu le croissant.',
+    witnessCount: 'Saisissez un nombre entier de 0 à {{limit}}.',
+  },
+  report: 'Rapport',
+  saveAndReport: 'Enregistrer et voir le rapport',
+  saved: 'Observation enregistrée',
+  delete: {
+    action: 'Supprimer l’observation',
+    title: 'Supprimer cette observation\u00a0?',
+    message: 'Cette action est définitive.',
+    messageWithCaptures:
+      'Ses captures seront aussi supprimées, sauf si une autre observation les utilise. Cette action est définitive.',
+  },
+  captures: {
+    add: 'Joindre une capture',
+    noneStored: 'Les images capturées dans Ciel peuvent être jointes ici.',
+    view: 'Voir la capture du {{dateTime}}',
+    attach: 'Joindre la capture du {{dateTime}}',
+    remove: 'Retirer la capture du {{dateTime}} de cette observation',
+    delete: 'Supprimer la capture du {{dateTime}}',
+    inOtherLog: 'Déjà jointe ailleurs',
+    noOthers: 'Il n’y a pas d’autre capture.',
+    deleteTitle: 'Supprimer cette capture\u00a0?',
+    deleteMessage:
+      'Elle sera définitivement retirée de Moonrim. Une copie ajoutée à Photos y restera.',
+  },
+  attach: {
+    action: 'Joindre au carnet',
+    message: 'Ajoutez cette capture à une observation de ce soir-là, ou créez-en une.',
+  },
+  export: {
+    title: 'Export',
+    action: 'Exporter le carnet en CSV',
+    hint_one: '{{number}} observation, pour un tableur',
+    hint_many: '{{number}} d’observations, pour un tableur',
+    hint_other: '{{number}} observations, pour un tableur',
+    empty: 'Aucune observation à exporter',
+  },
+}
