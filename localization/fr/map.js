@@ -1,7 +1,7 @@
 export default {
   title: 'Carte de visibilité',
   evenings: 'Soirée',
-  lunation: '{{crescentName}} · nouvelle lune le {{dateTime}}',
+  newMoon: 'Nouvelle lune le {{dateTime}}',
   share: 'Partager la carte',
   computing: 'Calcul de la carte',
   picture:

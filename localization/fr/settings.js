@@ -67,7 +67,7 @@ export default {
       geonames: { name: 'GeoNames', use: 'Les villes, sous licence CC BY 4.0' },
       nasa: {
         name: 'NASA Lunar Reconnaissance Orbiter',
-        use: 'Les cartes de la surface et du relief de la Lune',
+        use: 'La carte de la Lune',
       },
       naturalEarth: { name: 'Natural Earth', use: 'Le contour des terres' },
       magneticModel: {

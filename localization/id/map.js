@@ -1,7 +1,7 @@
 export default {
   title: 'Peta visibilitas',
   evenings: 'Petang',
-  lunation: '{{crescentName}} · ijtimak {{dateTime}}',
+  newMoon: 'Ijtimak {{dateTime}}',
   share: 'Bagikan peta',
   computing: 'Menghitung peta',
   picture: 'Peta dunia visibilitas hilal pada petang {{date}}. Kategori yang ada: {{categories}}.',

@@ -65,7 +65,7 @@ export default {
         use: 'Deret untuk Bulan, Matahari, dan planet',
       },
       geonames: { name: 'GeoNames', use: 'Data kota, berlisensi CC BY 4.0' },
-      nasa: { name: 'NASA Lunar Reconnaissance Orbiter', use: 'Peta permukaan dan relief Bulan' },
+      nasa: { name: 'NASA Lunar Reconnaissance Orbiter', use: 'Peta Bulan' },
       naturalEarth: { name: 'Natural Earth', use: 'Garis daratan' },
       magneticModel: {
         name: 'World Magnetic Model',
