@@ -2,7 +2,7 @@
 // the clock belong to the forms. These are plain predicates because yup would make loading about
 // ten times as slow.
 import { IANAZone } from 'luxon'
-import { isSupportedDate } from '../utils/dates'
+import { isExistingDate, isSupportedDate } from '../utils/dates'
 
 export const LOG_RESULTS = ['naked_eye', 'optics', 'not_seen', 'clouded']
 export const LOG_OPTICS = ['none', 'binoculars', 'telescope']
@@ -10,7 +10,6 @@ const CATEGORIES = ['A', 'B', 'C', 'D', 'E', 'F', 'none']
 
 const ID_PATTERN = /^[a-z\d][\w-]*$/i
 const CAPTURE_URI_PATTERN = /^captures\/[\w-]+\.\w+$/
-const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/
 const MAX_INSTANT_MS = 8.64e15
 
 const isString = (value) => typeof value === 'string'
@@ -25,7 +24,7 @@ const requireIntegerRange = (min, max) => (value) =>
 // An id becomes an object key, a storage key and a file name.
 const isId = (value) => isString(value) && ID_PATTERN.test(value) && !(value in Object.prototype)
 export const isInstant = requireRange(-MAX_INSTANT_MS, MAX_INSTANT_MS)
-const isDate = (value) => isString(value) && DATE_PATTERN.test(value) && isSupportedDate(value)
+const isDate = (value) => isString(value) && isExistingDate(value) && isSupportedDate(value)
 const isTimeZone = (value) => isString(value) && IANAZone.create(value).isValid
 
 const RECORD_SHAPE = { id: isId, createdAt: isInstant, updatedAt: isInstant }

@@ -13,6 +13,7 @@ const LINK_POSITION_PATTERNS = [
   `!3d${LINK_NUMBER}!4d${LINK_NUMBER}`,
   `[?&]mlat=${LINK_NUMBER}&mlon=${LINK_NUMBER}`,
   `[?&](?:q|query|ll|coordinate)=${LINK_PAIR}`,
+  `/maps/(?:place|search)/${LINK_PAIR}`,
   `(?:^geo:|/@)${LINK_PAIR}`,
 ].map((source) => new RegExp(source))
 
@@ -58,6 +59,11 @@ function listReadings(text, language) {
   return cuts.filter(Boolean).map(buildReading)
 }
 
+/** True for text such as '21° 25', whose minutes a cut would take for a longitude. */
+function isDegreesAndMinutes(text, language) {
+  return text.includes('°') && matchAngle(text, language)?.error === null
+}
+
 /**
  * Returns `{ position }`, or `{ error }` with the cause of the refusal; the cause 'unknownText'
  * comes with `unknownText`. `language` adds its own hemisphere letters.
@@ -72,6 +78,7 @@ export function readCoordinates(typedText, language) {
   const text = removeEnclosure(coordinatesText)
   const unknownText = findUnknownText(text, language)
   if (unknownText) return { error: 'unknownText', unknownText }
+  if (isDegreesAndMinutes(text, language)) return { error: 'oneNumber' }
 
   const readings = listReadings(text, language)
   const consistentReadings = readings.filter(({ error }) => error !== 'axisConflict')

@@ -64,6 +64,8 @@ test.each([
   'geo:21.4225,39.8262?z=15',
   'https://www.google.com/maps/@21.4225,39.8262,15z',
   'https://www.google.com/maps/place/Kaaba/@21.5,39.9,17z/data=!3m1!8m2!3d21.4225!4d39.8262',
+  'https://www.google.com/maps/search/21.4225,+39.8262?entry=tts',
+  'https://www.google.com/maps/place/21.4225,39.8262/@21.5,39.9,12z',
   'https://maps.apple.com/?ll=21.4225%2C39.8262&q=Pin',
   'https://www.openstreetmap.org/?mlat=21.4225&mlon=39.8262#map=12/21/39',
 ])('parseCoordinates reads %j as Makkah', (text) => {
@@ -77,6 +79,8 @@ test.each([
   ['-33.45° S, -70.66° W', -33.45, -70.66],
   [`-0°30', -0°07'30"`, -0.5, -0.125],
   ['6°12′LS 106°51′BT', -6.2, 106.85],
+  ['21.4° 39.8', 21.4, 39.8],
+  ['21° 39°', 21, 39],
   ['90, -180', 90, -180],
   ['0,0', 0, 0],
 ])('parseCoordinates reads %j as %d, %d', (text, lat, lon) => {
@@ -87,6 +91,9 @@ test.each([
   ['', 'notTwoNumbers'],
   ['21.4', 'oneNumber'],
   [`21°25'21"N`, 'oneNumber'],
+  ['21° 25', 'oneNumber'],
+  [`21° 25' 21`, 'oneNumber'],
+  ['39° 49.57 E', 'oneNumber'],
   ['1e5', 'notTwoNumbers'],
   ['21.4, 39.8, 300', 'notTwoNumbers'],
   ['21.4,39,300', 'notTwoNumbers'],

@@ -6,6 +6,13 @@ export { DAY_MS, HOUR_MS, MINUTE_MS }
 export const MIN_DATE = '1900-01-01'
 export const MAX_DATE = '2100-12-31'
 
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/
+
+/** False for text of another form, and for a date such as '2027-02-30'. */
+export function isExistingDate(text) {
+  return DATE_PATTERN.test(text) && joinDate(splitDate(text)) === text
+}
+
 export function isSupportedDate(date) {
   return date >= MIN_DATE && date <= MAX_DATE
 }

@@ -3,6 +3,7 @@ import {
   addMonths,
   countDaysBetween,
   getWeekday,
+  isExistingDate,
   isSupportedDate,
   joinDate,
 } from './dates'
@@ -34,4 +35,13 @@ test.each([
   ['2101-01-01', false],
 ])('isSupportedDate(%s) is %s', (date, expected) => {
   expect(isSupportedDate(date)).toBe(expected)
+})
+
+test.each([
+  ['2028-02-29', true],
+  ['2027-02-29', false],
+  ['2027-13-01', false],
+  ['2027-2-7', false],
+])('isExistingDate(%s) is %s', (text, expected) => {
+  expect(isExistingDate(text)).toBe(expected)
 })

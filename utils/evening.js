@@ -23,6 +23,11 @@ export function getVisibleBestTime({ bestTime, sunrise }) {
   return sunrise !== null && bestTime > sunrise ? null : bestTime
 }
 
+/** The moonset of `evening` if it follows the sunset, otherwise null. */
+export function getMoonsetAfterSunset({ sunset, moonset }) {
+  return sunset !== null && moonset !== null && moonset > sunset ? moonset : null
+}
+
 /** The instant that represents `evening`. Never null. */
 export function getViewingTime(evening) {
   return getVisibleBestTime(evening) ?? evening.sunset ?? evening.transit + POLAR_EVENING_OFFSET_MS

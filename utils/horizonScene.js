@@ -4,15 +4,15 @@ import { findVisiblePlanets } from '../astronomy/planets'
 import { computeSunPosition } from '../astronomy/positions'
 import { computeMoonTrack } from '../astronomy/track'
 import { HOUR_MS } from './dates'
-import { computeMoonDirection, getViewingTime } from './evening'
+import { computeMoonDirection, getMoonsetAfterSunset, getViewingTime } from './evening'
 
 const TRACK_STEP_COUNT = 48
 const OPEN_TRACK_DURATION_MS = 3 * HOUR_MS
 
 /** The Moon's path from sunset to moonset, or for three hours when either is missing. */
-function computeEveningTrack(place, { sunset, moonset }, timeMs) {
-  const startMs = sunset ?? timeMs
-  const endMs = moonset > startMs ? moonset : startMs + OPEN_TRACK_DURATION_MS
+function computeEveningTrack(place, evening, timeMs) {
+  const startMs = evening.sunset ?? timeMs
+  const endMs = getMoonsetAfterSunset(evening) ?? startMs + OPEN_TRACK_DURATION_MS
   return computeMoonTrack(place, startMs, endMs, TRACK_STEP_COUNT)
 }
 

@@ -34,12 +34,14 @@ export function getLocalNoonMs(date, timeZone) {
   return convertLocalTimeToInstant({ date, hour: 12 }, timeZone)
 }
 
-/** The half-open interval of a civil day, which lasts 23 or 25 hours when the clocks change. */
+/**
+ * The half-open interval of a civil day, which lasts 23 or 25 hours when the clocks change. A date
+ * that the zone skipped (2011-12-30 in Samoa) gives the following day, as in `getLocalNoonMs`.
+ */
 export function getDayBounds(date, timeZone) {
-  return {
-    startMs: convertLocalTimeToInstant({ date }, timeZone),
-    endMs: convertLocalTimeToInstant({ date: addDays(date, 1) }, timeZone),
-  }
+  const startMs = convertLocalTimeToInstant({ date }, timeZone)
+  const nextDate = addDays(getLocalDate(startMs, timeZone), 1)
+  return { startMs, endMs: convertLocalTimeToInstant({ date: nextDate }, timeZone) }
 }
 
 /** The evening that `timeMs` belongs to: before local noon, that of the previous date. */

@@ -18,6 +18,13 @@ test.each([
   expect((endMs - startMs) / HOUR_MS).toBe(expectedHours)
 })
 
+test('getDayBounds gives the following day for a date that the zone skipped', () => {
+  expect(getDayBounds('2011-12-30', 'Pacific/Apia')).toEqual({
+    startMs: Date.parse('2011-12-31T00:00+14:00'),
+    endMs: Date.parse('2012-01-01T00:00+14:00'),
+  })
+})
+
 test.each([
   ['2027-02-08T11:59+03:00', '2027-02-07'],
   ['2027-02-08T12:00+03:00', '2027-02-08'],

@@ -1,18 +1,13 @@
 // The span of Sky's time slider. Its value is whole minutes from the start, because the native
 // slider holds a float32, in which an instant would move in steps of 131 s.
 import { HOUR_MS, MINUTE_MS } from './dates'
-import { getViewingTime } from './evening'
+import { getMoonsetAfterSunset, getViewingTime } from './evening'
 import { convertLocalTimeToInstant, getDayBounds, roundToMinute } from './localTime'
 
 const LEAD_BEFORE_SUNSET_MS = 30 * MINUTE_MS
 const TAIL_AFTER_MOONSET_MS = 10 * MINUTE_MS
 const SPAN_WITHOUT_MOONSET_MS = 3 * HOUR_MS
 const POLAR_START_HOUR = 15
-
-/** The moonset of `evening` if it follows the sunset, otherwise null. */
-export function getMoonsetAfterSunset({ sunset, moonset }) {
-  return sunset !== null && moonset !== null && moonset > sunset ? moonset : null
-}
 
 /** Returns `{ startMs, endMs }`, both on a whole minute. */
 export function computeSkyTimeRange(evening, timeZone) {

@@ -1,12 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
-import { getVisibleBestTime } from '../../utils/evening'
-import {
-  convertSliderValueToTime,
-  convertTimeToSliderValue,
-  getMoonsetAfterSunset,
-} from '../../utils/skyTimeRange'
+import { getMoonsetAfterSunset, getVisibleBestTime } from '../../utils/evening'
+import { convertSliderValueToTime, convertTimeToSliderValue } from '../../utils/skyTimeRange'
 import { categoryColors, colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { LeftToRight } from './LeftToRight'

@@ -56,6 +56,15 @@ describe('merging', () => {
     expect(appState).toMatchObject({ observerName: 'Maryam', activePlaceId: place.id })
   })
 
+  test('opens an empty app on today, not on the plan date of an old backup', async () => {
+    const appState = buildAppState({ planDate: '2026-03-20', lastUsedAt: Date.parse('2026-03-20') })
+    const phone = await createEmptyPhone()
+
+    await restoreBackupBytes(phone, await buildBackupBytes({ appState }))
+
+    expect(phone.store.getState().appState.planDate).toBe('2027-02-07')
+  })
+
   test('keeps preferences that changed after the backup', async () => {
     const bytes = await buildBackupBytes({ appState: buildAppState({ hijriAdjust: 1 }) })
     const phone = await createTestStore()
