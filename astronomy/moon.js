@@ -4,12 +4,12 @@
 import { RADIANS_PER_DEGREE } from './angles'
 import { evaluatePolynomial } from './polynomial'
 import { LATITUDE_ROWS, LONGITUDE_DISTANCE_ROWS } from './tables/moonTerms'
+import { METRES_PER_KM } from './units'
 
 export const MOON_RADIUS_KM = 1737.4
 
 const MEAN_DISTANCE_KM = 385000.56
 const MICRODEGREES_PER_DEGREE = 1e6
-const METERS_PER_KM = 1000
 
 // Polynomials in centuries, in degrees. Their quartic terms stay below 0.001″ until 2100.
 const L_PRIME = [218.3164477, 481267.88123421, -0.0015786, 1 / 538841]
@@ -71,7 +71,7 @@ export function computeMoonLongitudeAndDistance(lunarArguments) {
   const additiveSum = 3958 * Math.sin(a1) + 1962 * Math.sin(lPrime - f) + 318 * Math.sin(a2)
   return {
     longitudeDeg: lPrime / RADIANS_PER_DEGREE + (sineSum + additiveSum) / MICRODEGREES_PER_DEGREE,
-    distanceKm: MEAN_DISTANCE_KM + cosineSum / METERS_PER_KM,
+    distanceKm: MEAN_DISTANCE_KM + cosineSum / METRES_PER_KM,
   }
 }
 

@@ -66,3 +66,8 @@ export function findPreviousNewMoon(timeMs) {
   const newMoonMs = findPhaseInLunation(lunationIndex, NEW_MOON_DEG)
   return newMoonMs <= timeMs ? newMoonMs : findPhaseInLunation(lunationIndex - 1, NEW_MOON_DEG)
 }
+
+/** Hours since the previous new moon. */
+export function computeMoonAgeHours(timeMs) {
+  return (timeMs - findPreviousNewMoon(timeMs)) / HOUR_MS
+}

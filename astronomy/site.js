@@ -7,12 +7,12 @@ import {
   RADIANS_PER_DEGREE,
   sinDeg,
 } from './angles'
+import { METRES_PER_KM } from './units'
 
 export const EARTH_RADIUS_KM = 6378.137
 
 const FLATTENING = 1 / 298.257223563
 const ECCENTRICITY_SQUARED = FLATTENING * (2 - FLATTENING)
-const METERS_PER_KM = 1000
 
 /** What the calculations need of `observer`. `offset` is its local vector from the geocentre. */
 export function createSite({ lat, lon, elevationM = 0 }) {
@@ -22,7 +22,7 @@ export function createSite({ lat, lon, elevationM = 0 }) {
   const offset = {
     x: 0,
     y: (-EARTH_RADIUS_KM * ECCENTRICITY_SQUARED * sinLat * cosLat) / radiusRatio,
-    z: EARTH_RADIUS_KM * radiusRatio + elevationM / METERS_PER_KM,
+    z: EARTH_RADIUS_KM * radiusRatio + elevationM / METRES_PER_KM,
   }
   return { lon, sinLat, cosLat, offset }
 }

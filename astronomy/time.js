@@ -8,6 +8,9 @@ export const HOUR_MS = 60 * MINUTE_MS
 export const DAY_MS = 24 * HOUR_MS
 export const J2000_MS = Date.UTC(2000, 0, 1, 12)
 
+/** The Earth's rotation relative to the mean Sun. */
+export const SOLAR_RATE_DEG_PER_MS = 360 / DAY_MS
+
 const JULIAN_YEAR_MS = 365.25 * DAY_MS
 export const JULIAN_CENTURY_MS = 100 * JULIAN_YEAR_MS
 

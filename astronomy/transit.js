@@ -2,9 +2,7 @@
 import { atan2Deg, normalizeDeg, normalizeSignedDeg } from './angles'
 import { computeEarthOrientation, convertEclipticToEquatorial } from './earthOrientation'
 import { computeSunEcliptic } from './sun'
-import { computeJulianCenturies, DAY_MS } from './time'
-
-const SOLAR_RATE_DEG_PER_MS = 360 / DAY_MS
+import { computeJulianCenturies, SOLAR_RATE_DEG_PER_MS } from './time'
 
 /** The Moon's hour angle runs within 5% of the solar rate, so each pass divides the error by 20. */
 const LUNAR_ITERATION_COUNT = 4

@@ -5,7 +5,7 @@ import { createInterpolant, interpolateEphemeris } from './interpolant'
 import { findNextNewMoon } from './phases'
 import { createMoonCurve, createSunCurve, findSet } from './riseSet'
 import { createSite, rotateEphemerisToLocal } from './site'
-import { computeMeanNoon, DAY_MS, HOUR_MS } from './time'
+import { computeMeanNoon, HOUR_MS, SOLAR_RATE_DEG_PER_MS } from './time'
 import { BEFORE_CONJUNCTION_WINDOW_MS, SEARCH_WINDOW_MS } from './visibility'
 import { computeBestTime, computeYallop } from './yallop'
 
@@ -14,9 +14,6 @@ export const MAX_LATITUDE_DEG = 60
 
 /** The first sunset comes 3 hours after the date begins in UTC, and the last moonset 56 after. */
 const INTERPOLANT_CENTER_OFFSET_MS = 30 * HOUR_MS
-
-/** The Earth's turn in a millisecond, which expresses a time as a distance across the map. */
-const ROTATION_DEG_PER_MS = 360 / DAY_MS
 
 /**
  * One cell further east, sunset comes earlier by the time that the Earth takes to turn, within
@@ -29,18 +26,18 @@ function listAxisValues(limitDeg, stepDeg) {
   return Array.from({ length: count }, (_, index) => index * stepDeg - limitDeg)
 }
 
-/** How far `sunset` is outside the window before `conjunction`. Negative inside it. */
+/** How far `sunset` is outside the window before `conjunction`, in degrees of longitude. */
 function computeConjunctionMarginDeg(sunset, conjunction) {
   const marginMs = Math.max(
     sunset - conjunction,
     conjunction - BEFORE_CONJUNCTION_WINDOW_MS - sunset
   )
-  return marginMs * ROTATION_DEG_PER_MS
+  return marginMs * SOLAR_RATE_DEG_PER_MS
 }
 
 /** The sunset at each of `sites`, which run eastward along one parallel from −180°. */
 function findRowSunsets(interpolant, sites, dateStartMs, stepDeg) {
-  const maxAdvanceMs = (MAX_SUNSET_ADVANCE_RATIO * stepDeg) / ROTATION_DEG_PER_MS
+  const maxAdvanceMs = (MAX_SUNSET_ADVANCE_RATIO * stepDeg) / SOLAR_RATE_DEG_PER_MS
   const sunsets = []
   let startMs = computeMeanNoon(dateStartMs, sites[0].lon)
   for (const site of sites) {

@@ -1,10 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { BackupError } from '../store/backup/backupFormat'
+import { yieldToEventLoop } from '../utils/yieldToEventLoop'
 import { useServices } from './useServices'
 
 const PROGRESS_STEP_COUNT = 500
-
-const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve))
 
 /**
  * `runTask(task)` calls `task(onProgress)` with the screen kept awake. Awaiting

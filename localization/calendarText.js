@@ -42,7 +42,7 @@ export function formatCellDates(calendarId, day, { t, formatMonth }) {
 }
 
 /** 'Category B: Seen in perfect conditions', or 'No category'. */
-export function describeCategory(category, { t }) {
+function describeCategory(category, { t }) {
   if (category === 'none') return t('evening.noCategory')
   return t('calendar.categoryLabel', { category, meaning: t(`evening.categories.${category}`) })
 }

@@ -1,3 +1,4 @@
+import { roundToDigits } from '../utils/rounding'
 import { METRES_PER_FOOT } from '../utils/units'
 
 const MINUS_SIGN = '−'
@@ -24,7 +25,7 @@ export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit 
 
   /** With a plus sign when positive, and `suffix` (such as '°') kept beside the digits. */
   function formatSignedNumber(value, fractionDigits = 0, suffix = '') {
-    const sign = Number(value.toFixed(fractionDigits)) > 0 ? '+' : ''
+    const sign = roundToDigits(value, fractionDigits) > 0 ? '+' : ''
     return keepOrder(sign + formatDigits(value, fractionDigits) + suffix)
   }
 

@@ -1,8 +1,9 @@
 // A log as plain text for a messaging app: short lines, no markup, and the result first.
 import { computeObservation } from '../astronomy/observation'
+import { computeMoonAgeHours } from '../astronomy/phases'
 import { computeEvening } from '../utils/evening'
 import { getEveningDate, getLocalDate } from '../utils/localTime'
-import { createAgeCalculator, findSightingConflict, SIGHTING_TIME_FIELDS } from '../utils/logs'
+import { findSightingConflict, SIGHTING_TIME_FIELDS } from '../utils/logs'
 import { describeSightingConflict, describeSkyCondition, formatPlaceName } from './logText'
 
 const COORDINATE_FRACTION_DIGITS = 4
@@ -73,7 +74,7 @@ function listComputedLines(log, place, formatters) {
     t('report.computedHeading', { time: formatClockTime(observedAt, timeZone) }),
     ...formatLines(
       [
-        ['report.moonAge', formatAge(createAgeCalculator()(observedAt))],
+        ['report.moonAge', formatAge(computeMoonAgeHours(observedAt))],
         ['report.moonAltitude', formatAngle(moon.altitudeDeg)],
         ['report.moonAzimuth', formatters.formatAzimuth(moon.azimuthDeg)],
         ['report.sunAltitude', formatAngle(sun.altitudeDeg)],

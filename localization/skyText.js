@@ -1,6 +1,7 @@
 // The sentences of Sky, and the caption of its captures.
-import { roundToMinute } from '../utils/localTime'
 import { getVisibleBestTime } from '../utils/evening'
+import { roundToMinute } from '../utils/localTime'
+import { getCaptionTime } from '../utils/logs'
 import { describeEvening } from './eveningText'
 
 function formatMoonAngles({ altitudeDeg, azimuthDeg }, { formatAngle, formatAzimuth }) {
@@ -81,7 +82,7 @@ export function describeTimeMode({ isLive, timeMs, evening }, { t }) {
 export function describeCapture({ place, evening, scene, isPreview, takenAtMs, pose }, formatters) {
   const { t, formatClockDateTime, formatUtcOffset } = formatters
   const { category } = evening
-  const timeMs = isPreview ? roundToMinute(scene.timeMs) : scene.timeMs
+  const timeMs = getCaptionTime({ isPreview, timeMs: scene.timeMs })
   const formatInstant = (instantMs) =>
     formatClockDateTime(instantMs, place.timeZone, { hasYear: true })
   const verdict = describeEvening(place, evening, formatters).headline

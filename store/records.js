@@ -2,7 +2,7 @@
 import { findInvalidField } from './recordShapes'
 
 /** Throws a TypeError rather than return a record that the next start could not load. */
-export function validateRecord(kind, record) {
+function validateRecord(kind, record) {
   const field = findInvalidField(kind, record)
   if (field) throw new TypeError(`${kind}.${field} is invalid: ${JSON.stringify(record[field])}`)
   return record

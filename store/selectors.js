@@ -1,5 +1,6 @@
 // A selector that returns an array builds a new one on each call: in a component, wrap it in
 // zustand's `useShallow`, or select the collection and derive the array in `useMemo`.
+import { hasFired } from '../utils/reminders'
 
 /** Returns null before onboarding. */
 export function selectActivePlace({ appState, places }) {
@@ -35,6 +36,6 @@ export function selectLogCaptures({ captures }, { captureIds }) {
 
 export function selectPendingRemindersAtPlace({ reminders }, placeId, nowMs) {
   return Object.values(reminders).filter(
-    (reminder) => reminder.placeId === placeId && reminder.fireAt > nowMs
+    (reminder) => reminder.placeId === placeId && !hasFired(reminder, nowMs)
   )
 }

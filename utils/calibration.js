@@ -1,14 +1,11 @@
 import { computeMoonPosition, computeSunPosition } from '../astronomy/positions'
 import { computeTurn } from './alignment'
+import { roundToDigits } from './rounding'
 
 const POSITION_FUNCTIONS = { sun: computeSunPosition, moon: computeMoonPosition }
 
 /** Higher than this, an aiming error of 1° is more than 3° of azimuth. */
 const MAX_TARGET_ALTITUDE_DEG = 70
-
-function roundToTenth(value) {
-  return Math.round(10 * value) / 10
-}
 
 /** Those of 'sun' and 'moon' that can serve for calibration at `nowMs`. */
 export function listCalibrationTargets(place, nowMs) {
@@ -21,5 +18,5 @@ export function listCalibrationTargets(place, nowMs) {
 /** The tuning offsets that put the crosshair of `sensorPose` on `target`. They are not limited. */
 export function computeCalibrationOffsets(sensorPose, target, place, nowMs) {
   const { rightDeg, upDeg } = computeTurn(sensorPose, POSITION_FUNCTIONS[target](place, nowMs))
-  return { azOffsetDeg: roundToTenth(rightDeg), pitchOffsetDeg: roundToTenth(upDeg) }
+  return { azOffsetDeg: roundToDigits(rightDeg, 1), pitchOffsetDeg: roundToDigits(upDeg, 1) }
 }

@@ -1,8 +1,7 @@
 // The bundled city list, which scripts/geodata/generateCities.mjs writes. A city is addressed by its
 // index, and a lower index means a larger population.
-import { computeSeparationDeg } from '../astronomy/angles'
+import { computeDistanceKm, KM_PER_DEGREE } from './distance'
 
-const KM_PER_DEGREE = 111.2
 const NEARBY_CITY_DISTANCE_KM = 25
 
 let cityTable = null
@@ -51,11 +50,6 @@ export function listCityIndexes({ south, north, west = -180, east = 180 }) {
     if (lat >= south && lat <= north && lon >= west && lon <= east) indexes.push(index)
   }
   return indexes
-}
-
-function computeDistanceKm(first, second) {
-  const toDirection = ({ lat, lon }) => ({ altitudeDeg: lat, azimuthDeg: lon })
-  return KM_PER_DEGREE * computeSeparationDeg(toDirection(first), toDirection(second))
 }
 
 /** The nearest city within 25 km, or null. A district counts only when no whole city is that near. */

@@ -1,4 +1,5 @@
 import { magvar, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar'
+import { METRES_PER_KM } from '../astronomy/units'
 
 const MIN_MODEL_TIME_MS = Date.UTC(MODEL_EPOCH, 0, 1)
 const MAX_MODEL_TIME_MS = Date.UTC(MODEL_VALID_UNTIL, 0, 1) - 1
@@ -9,5 +10,5 @@ const MAX_MODEL_TIME_MS = Date.UTC(MODEL_VALID_UNTIL, 0, 1) - 1
  */
 export function computeDeclinationDeg({ lat, lon, elevationM }, timeMs) {
   const modelTimeMs = Math.min(Math.max(timeMs, MIN_MODEL_TIME_MS), MAX_MODEL_TIME_MS)
-  return magvar(lat, lon, elevationM / 1000, new Date(modelTimeMs))
+  return magvar(lat, lon, elevationM / METRES_PER_KM, new Date(modelTimeMs))
 }

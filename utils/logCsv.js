@@ -5,6 +5,8 @@ import { MINUTE_MS } from './dates'
 import { convertToHijri } from './hijri'
 import { getUtcOffsetMinutes } from './localTime'
 import { createAgeCalculator } from './logs'
+import { roundToDigits } from './rounding'
+import { yieldToEventLoop } from './yieldToEventLoop'
 
 const COLUMNS = [
   'date',
@@ -44,10 +46,6 @@ const LINE_END = '\r\n'
 const FORMULA_PATTERN = /^([\t\r]|\s*[=+\-@＝＋－＠])/
 
 const BATCH_ROW_COUNT = 100
-
-function roundToDigits(value, fractionDigits) {
-  return Number(value.toFixed(fractionDigits))
-}
 
 function formatLocalTime(timeMs, timeZone) {
   const offsetMin = getUtcOffsetMinutes(timeMs, timeZone)
@@ -96,10 +94,6 @@ function buildRow(log, place, hijriAdjust, computeAgeHours) {
     moon_age_hours: roundToDigits(computeAgeHours(log.observedAt), 2),
     ...(!place.isMissing && buildPositionCells(place, log.observedAt)),
   }
-}
-
-function yieldToEventLoop() {
-  return new Promise((resolve) => setTimeout(resolve))
 }
 
 /** Resolves to the CSV text of `logs`, in their order. It yields between batches of rows. */

@@ -42,7 +42,7 @@ function findYoungestAgeHours(sightings, places) {
 
 /**
  * Counts the evenings that have a log and those that have a sighting. `youngestAgeHours` leaves
- * out sightings that the sky did not allow, and is null without one. `logs` are sorted by time.
+ * out sightings that have a conflict, and is null without one. `logs` are sorted by time.
  */
 export function summarizeLogs(logs, places) {
   const getEveningNumber = createEveningResolver()

@@ -1,4 +1,4 @@
-// What a log claims, and whether the sky allowed it.
+// The sighting that a log claims, and its conflicts with the computed Moon.
 import { findNextNewMoon, findPreviousNewMoon } from '../astronomy/phases'
 import { computeMoonPosition } from '../astronomy/positions'
 import { BEFORE_CONJUNCTION_WINDOW_MS } from '../astronomy/visibility'

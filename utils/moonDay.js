@@ -1,10 +1,10 @@
 // What the Moon tab shows: the Moon's path through one civil day, and its state at one instant.
 import { computeMoonAppearance } from '../astronomy/moonAppearance'
-import { findNextFullMoon, findNextNewMoon, findPreviousNewMoon } from '../astronomy/phases'
+import { computeMoonAgeHours, findNextFullMoon, findNextNewMoon } from '../astronomy/phases'
 import { computeMoonPosition } from '../astronomy/positions'
 import { findMoonEvents } from '../astronomy/riseSet'
 import { computeMoonTrack } from '../astronomy/track'
-import { HOUR_MS, MINUTE_MS } from './dates'
+import { MINUTE_MS } from './dates'
 import { computeEvening, getViewingTime } from './evening'
 import { getDayBounds, getLocalDate, ROUNDING_OFFSET_MS } from './localTime'
 
@@ -68,7 +68,7 @@ export function computeMoonState(place, timeMs) {
     ...computeMoonAppearance(place, timeMs),
     timeMs,
     altitudeDeg: computeMoonPosition(place, timeMs).altitudeDeg,
-    ageHours: (timeMs - findPreviousNewMoon(timeMs)) / HOUR_MS,
+    ageHours: computeMoonAgeHours(timeMs),
     nextPhases: nextPhases.sort((first, second) => first.timeMs - second.timeMs),
   }
 }

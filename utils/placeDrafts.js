@@ -1,13 +1,7 @@
 // A draft is a place that is not stored yet: `{ name, lat, lon, elevationM, timeZone }`.
 import { findNearbyCity } from './cities'
+import { roundCoordinate } from './rounding'
 import { lookUpTimeZone, resolveTimeZone } from './timeZones'
-
-/** About 0.1 m. A map reports many more digits, which mean nothing. */
-const POSITION_FRACTION_DIGITS = 6
-
-function roundDegrees(angleDeg) {
-  return Number(angleDeg.toFixed(POSITION_FRACTION_DIGITS))
-}
 
 export function createCityDraft({ name, lat, lon, elevationM, timeZone }) {
   return { name, lat, lon, elevationM, timeZone: resolveTimeZone(timeZone, lon) }
@@ -18,7 +12,7 @@ export function createCityDraft({ name, lat, lon, elevationM, timeZone }) {
  * `formatCoordinates(position)`, the zone comes from the zone boundaries, and the elevation is 0.
  */
 export function createPinDraft({ lat, lon }, language, formatCoordinates) {
-  const position = { lat: roundDegrees(lat), lon: roundDegrees(lon) }
+  const position = { lat: roundCoordinate(lat), lon: roundCoordinate(lon) }
   const city = findNearbyCity(position, language)
   if (city) return createCityDraft({ ...city, ...position })
   return {

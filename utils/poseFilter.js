@@ -7,7 +7,7 @@ const TIME_CONSTANT_S = 0.09
 /** A vector that moves less than this, about 0.006°, moves no pixel. */
 const MIN_VISIBLE_CHANGE = 1e-4
 
-/** A change of about 30° in one sample is no tremor, and vectors far apart do not mix well. */
+/** A change of about 30° in one sample is not noise, and distant vectors interpolate badly. */
 const MAX_SMOOTHED_CHANGE = 0.5
 
 function computeCrossProduct([ax, ay, az], [bx, by, bz]) {

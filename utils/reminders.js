@@ -1,13 +1,13 @@
-import { computeSeparationDeg } from '../astronomy/angles'
 import { DAY_MS, MINUTE_MS } from './dates'
+import { computeDistanceKm } from './distance'
 import { getLocalDate, roundToMinute } from './localTime'
 import { generateFirstCrescents } from './lunations'
 
 export const DEFAULT_OFFSET_MIN = 30
 const MONTHLY_REMINDER_COUNT = 12
 
-/** About 5 km. Each reading of the current location is a new place, a few metres from the last. */
-const SAME_SITE_SEPARATION_DEG = 0.05
+/** Each reading of the current location is a new place, a few metres from the last. */
+const MAX_SAME_SITE_DISTANCE_KM = 5
 
 /** `offsetMin` before the sunset as displayed, which is rounded. Null without a sunset. */
 export function computeFireTime({ sunset }, offsetMin) {
@@ -28,15 +28,12 @@ export function partitionReminders(reminders, nowMs) {
   }
 }
 
-function isSameSite(firstPlace, secondPlace) {
-  const toDirection = ({ lat, lon }) => ({ altitudeDeg: lat, azimuthDeg: lon })
-  const separationDeg = computeSeparationDeg(toDirection(firstPlace), toDirection(secondPlace))
-  return separationDeg <= SAME_SITE_SEPARATION_DEG
-}
-
 /** Whether two `{ place, date }` refer to the same evening at the same site. */
 export function isSameEvening(first, second) {
-  return first.date === second.date && isSameSite(first.place, second.place)
+  return (
+    first.date === second.date &&
+    computeDistanceKm(first.place, second.place) <= MAX_SAME_SITE_DISTANCE_KM
+  )
 }
 
 /** The stored reminders, each with its `place`, except those whose place is unreadable. */

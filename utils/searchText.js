@@ -1,8 +1,8 @@
-// scripts/geodata/ also runs this file, so it imports nothing.
+// scripts/geodata/ runs this file in Node without a bundler, so its import has an extension.
+import { removeInvisibleMarks } from './text.js'
 
 const COMBINING_MARKS = /[\u0300-\u036f\u0610-\u061a\u0640\u064b-\u065f\u0670]/g
 const APOSTROPHES = /['`.\u02bb-\u02bf\u2018\u2019]/g
-const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 const SEPARATORS = /[\s!-/:-@[-_{-~\u060c\u061b\u2010-\u2015]+/g
 
 // Letters that Unicode does not decompose, and Arabic letters that people type for one another.
@@ -30,11 +30,10 @@ const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g'
 
 /** Lower-case words without diacritics or punctuation, separated by single spaces. */
 export function normalizeSearchText(text) {
-  return text
+  return removeInvisibleMarks(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_MARKS, '')
-    .replace(INVISIBLE_MARKS, '')
     .replace(APOSTROPHES, '')
     .replace(FOLDED_LETTERS, (letter) => LETTER_FOLDS[letter])
     .replace(SEPARATORS, ' ')

@@ -1,5 +1,5 @@
 // Where each part of Sky's overlay goes in one frame, in the level frame of `projection.js`.
-// It runs on the UI thread for every sensor sample, and knows nothing of Skia.
+// It runs on the UI thread for every sensor sample, and does not depend on Skia.
 import { RADIANS_PER_DEGREE } from '../astronomy/angles'
 import { MAX_ALIGNED_OFFSET_DEG } from './alignment'
 import { HORIZON_LABEL_OFFSET, layoutCompass } from './compassLayout'
@@ -31,7 +31,7 @@ function computeBearingDeg(dx, dy) {
   return Math.atan2(dx, -dy) / RADIANS_PER_DEGREE
 }
 
-/** Returns `{ x, y }`, or null when `position` is null or out of the camera's reach. */
+/** Returns `{ x, y }`, or null when `position` is null or beside or behind the camera. */
 function projectMarker(projection, position) {
   'worklet'
   return position && projectPosition(projection, position.azimuthDeg, position.altitudeDeg)

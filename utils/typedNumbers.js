@@ -1,16 +1,15 @@
 // Numbers as people type and paste them, on any keyboard.
+import { removeInvisibleMarks } from './text'
 
 const ARABIC_INDIC_ZERO = 0x0660
 const PERSIAN_ZERO = 0x06f0
-const INVISIBLE_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/
 const GROUPED_PATTERN = /^[+-]?[1-9]\d{0,2}([ ,.'’])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/
 
 /** Gives ASCII digits, signs and separators, single spaces, and no invisible direction marks. */
 export function normalizeTypedText(text) {
-  return text
-    .replace(INVISIBLE_MARKS, '')
+  return removeInvisibleMarks(text)
     .replace(/[٠-٩]/g, (digit) => digit.charCodeAt(0) - ARABIC_INDIC_ZERO)
     .replace(/[۰-۹]/g, (digit) => digit.charCodeAt(0) - PERSIAN_ZERO)
     .replace(/[\uff01-\uff5e]/g, (fullWidthCharacter) => fullWidthCharacter.normalize('NFKC'))

@@ -5,7 +5,7 @@ const MAX_PENDING_COUNT = 64
 /** iOS truncates the time until `fireAt` to whole seconds, and rejects zero. */
 const MIN_LEAD_TIME_MS = 1000
 
-/** The place travels with the notification, because the store may discard it before the tap. */
+/** The data includes the place, because the store may discard it before the tap. */
 function createNotificationData({ place, date }) {
   const { id, name, lat, lon, elevationM, timeZone } = place
   return { placeId: id, date, placeDraft: { name, lat, lon, elevationM, timeZone } }

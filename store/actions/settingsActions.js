@@ -11,7 +11,7 @@ export function createSettingsActions({ services: { clock }, get, commit, revise
     return commit({ appState: revisePlan(get().appState, { planDate }, clock.now()) })
   }
 
-  /** Keeps the active place when `placeId` no longer exists, as after a stale notification. */
+  /** Changes nothing when `placeId` is not a stored place. */
   async function planEvening(placeId, planDate) {
     const place = get().places[placeId]
     if (!place || place.isMissing) return

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '../initialState'
 import { reconcilePlaces } from '../placeReferences'
-import { getCaptureFileName } from '../records'
+import { getCaptureFileName, putRecords } from '../records'
 import { selectStoredRecords } from '../selectors'
 
 function isNewer(record, currentRecord) {
@@ -8,11 +8,8 @@ function isNewer(record, currentRecord) {
 }
 
 function mergeCollection(collection, records) {
-  const result = { ...collection }
-  for (const record of records) {
-    if (isNewer(record, result[record.id])) result[record.id] = record
-  }
-  return result
+  const newerRecords = records.filter((record) => isNewer(record, collection[record.id]))
+  return putRecords(collection, newerRecords)
 }
 
 /** The newer preferences win. The backup's place and date apply only before onboarding. */

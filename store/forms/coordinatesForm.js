@@ -1,12 +1,11 @@
 // The form holds, for 'lat' and for 'lon', a field `{ text, sign }`. `sign` is that of the N/S or
 // E/W control, for keyboards without a minus key; a sign or hemisphere in `text` overrides it.
 import { readCoordinates } from '../../utils/coordinates'
+import { roundCoordinate } from '../../utils/rounding'
 import { readAngle } from '../../utils/typedAngles'
 
-const FRACTION_DIGITS = 6
-
 function createField(angleDeg) {
-  const text = String(Number(Math.abs(angleDeg).toFixed(FRACTION_DIGITS)))
+  const text = String(roundCoordinate(Math.abs(angleDeg)))
   return { text, sign: angleDeg < 0 ? -1 : 1 }
 }
 

@@ -3,7 +3,7 @@ import { countCharacters } from '../../utils/text'
 
 /**
  * Runs a yup `schema` whose messages are translation keys. Returns `{ field: translationKey }` with
- * the first error of each field, and `{}` for valid `values`. Tests read `context` from their options.
+ * the first error of each field, and `{}` for valid `values`. A schema reads `context` from its `options`.
  */
 export function validateForm(schema, values, context) {
   try {

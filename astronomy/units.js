@@ -1,0 +1,1 @@
+export const METRES_PER_KM = 1000
