@@ -1,0 +1,70 @@
+export default {
+  moon: 'القمر',
+  sun: 'الشمس',
+  now: 'الآن',
+  logThis: 'سجّل الرصد',
+  capture: 'التقاط',
+  sunWarning: 'الشمس فوق الأفق. لا توجّه منظارًا أو تلسكوبًا إلى جهتها أبدًا.',
+  cameraFailed: 'تعذّر تشغيل الكاميرا. أغلق أي تطبيق آخر يستخدمها.',
+  description: {
+    moon: 'منظر السماء. القمر على ارتفاع {{altitude}} وسمت {{azimuth}}.',
+    planet: '{{planet}} على بُعد {{separation}} من القمر.',
+  },
+  feedback: {
+    waiting: 'جارٍ تحديد اتجاهك…',
+    aligned: 'على الهدف',
+    close: 'اقتربت',
+    onTarget: 'القمر داخل الحلقة',
+    belowHorizon: 'القمر تحت الأفق',
+    commands: { left: 'استدر يسارًا', right: 'استدر يمينًا', up: 'وجّه لأعلى', down: 'وجّه لأسفل' },
+    steps: {
+      left: '{{angle}} يسارًا',
+      right: '{{angle}} يمينًا',
+      up: '{{angle}} لأعلى',
+      down: '{{angle}} لأسفل',
+    },
+  },
+  time: {
+    slider: 'الوقت المعروض',
+    live: 'مباشر',
+    preview: 'معاينة',
+    previewOfEvent: 'معاينة · {{event}}',
+    event: '{{event}} {{time}}',
+    moonPosition: 'ارتفاع القمر {{altitude}}، السمت {{azimuth}}',
+  },
+  compass: {
+    title: 'مستشعر الحركة غير متاح',
+    hint: 'استخدم بوصلة عادية.',
+    moon: 'القمر {{bearing}}',
+    magneticBearing: 'بالبوصلة',
+    trueBearing: 'السمت الحقيقي',
+    altitude: 'الارتفاع',
+    description:
+      'قرص البوصلة. القمر عند {{bearing}} على البوصلة المغناطيسية، وعلى ارتفاع {{altitude}}.',
+  },
+  tuning: {
+    title: 'الضبط',
+    save: 'حفظ الضبط',
+    reset: 'إعادة تعيين',
+    azOffsetDeg: 'تصحيح السمت',
+    pitchOffsetDeg: 'تصحيح الميل',
+    fovDeg: 'مجال الرؤية',
+    camera: 'الكاميرا',
+    cameraDenied: 'ليس لدى Moonrim إذن باستخدام الكاميرا.',
+  },
+  calibration: {
+    title: 'المعايرة',
+    instructions: 'ضع علامة التصويب على الشمس أو القمر الحقيقي في صورة الكاميرا، ثم اضغط.',
+    sunWarning: 'انظر إلى الشاشة فقط، ولا تنظر إلى الشمس أبدًا.',
+    targets: { sun: 'العلامة على الشمس', moon: 'العلامة على القمر' },
+    needsCamera: 'تحتاج المعايرة إلى صورة الكاميرا.',
+    noTarget: 'تحتاج المعايرة إلى أن تكون الشمس أو القمر فوق الأفق، لا فوق الرأس. حاول لاحقًا.',
+    done: 'تمت المعايرة. احفظ الضبط للإبقاء عليها.',
+    outOfRange: {
+      azOffsetDeg:
+        'لم تتم المعايرة: خطأ البوصلة {{error}}، والحد {{limit}}. تحقق من موقعك وابتعد عن المعادن والمغناطيس، ثم أعد المحاولة.',
+      pitchOffsetDeg:
+        'لم تتم المعايرة: خطأ الميل {{error}}، والحد {{limit}}. تحقق من موقعك ومن ساعة الهاتف، ثم أعد المحاولة.',
+    },
+  },
+}
