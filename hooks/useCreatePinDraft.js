@@ -5,6 +5,6 @@ import { useFormatters } from './useFormatters'
 /** Returns `createPinDraft(position)`, which names the draft in the app's language. */
 export function useCreatePinDraft() {
   const { language } = useTranslation().i18n
-  const { formatCoordinates } = useFormatters()
-  return (position) => createPinDraft(position, language, formatCoordinates)
+  const { formatCoordinatesName } = useFormatters()
+  return (position) => createPinDraft(position, language, formatCoordinatesName)
 }

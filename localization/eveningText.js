@@ -83,10 +83,10 @@ export function listEveningStats({ lagMin, ageHours, illumPct }, formatters) {
 }
 
 /** '21.42° N, 39.83° E · UTC+3', without the coordinates when they are the place's name. */
-export function describePlacePosition(place, timeMs, { formatCoordinates, formatUtcOffset }) {
-  const coordinates = formatCoordinates(place)
+export function describePlacePosition(place, timeMs, formatters) {
+  const { formatCoordinates, formatUtcOffset, isNamedByCoordinates } = formatters
   const utcOffset = formatUtcOffset(timeMs, place.timeZone)
-  return coordinates === place.name ? utcOffset : `${coordinates} · ${utcOffset}`
+  return isNamedByCoordinates(place) ? utcOffset : `${formatCoordinates(place)} · ${utcOffset}`
 }
 
 /** `venus` is a result of `findVenusNearMoon`. */

@@ -5,9 +5,8 @@ export function formatPlaceName(place, { t }) {
 }
 
 /** The coordinates to show under a place's name. Null if they are unknown, or are the name. */
-export function formatPlaceHint(place, { formatCoordinates }) {
-  const coordinates = formatCoordinates(place)
-  return place.isMissing || place.name === coordinates ? null : coordinates
+export function formatPlaceHint(place, { formatCoordinates, isNamedByCoordinates }) {
+  return place.isMissing || isNamedByCoordinates(place) ? null : formatCoordinates(place)
 }
 
 /** 'Clear, 4 of 5' */

@@ -17,7 +17,7 @@ function formatLines(entries, { t }) {
 
 function listContextLines({ observedAt }, place, observerName, formatters) {
   const { t, formatClockTime, formatCoordinates, formatDate, formatElevation } = formatters
-  const { formatHijriDate, formatUtcOffset } = formatters
+  const { formatHijriDate, formatUtcOffset, isolateUserText } = formatters
   const date = getLocalDate(observedAt, place.timeZone)
   const time = t('report.timeInZone', {
     time: formatClockTime(observedAt, place.timeZone),
@@ -26,8 +26,8 @@ function listContextLines({ observedAt }, place, observerName, formatters) {
   const hasPosition = !place.isMissing
   return formatLines(
     [
-      ['report.observer', observerName.trim()],
-      ['log.fields.place', formatPlaceName(place, formatters)],
+      ['report.observer', isolateUserText(observerName.trim())],
+      ['log.fields.place', isolateUserText(formatPlaceName(place, formatters))],
       ['report.coordinates', hasPosition && formatCoordinates(place, COORDINATE_FRACTION_DIGITS)],
       ['report.elevation', place.elevationM !== 0 && formatElevation(place.elevationM)],
       ['log.fields.date', formatDate(date, { isLong: true, hasYear: true })],
@@ -51,7 +51,7 @@ function listObservationLines(log, { timeZone }, formatters) {
       ['log.fields.skyCondition', describeSkyCondition(log.skyCondition, formatters)],
       ...timeEntries,
       ['report.witnesses', Number.isFinite(witnessCount) && formatNumber(witnessCount)],
-      ['log.fields.notes', log.notes.trim()],
+      ['log.fields.notes', formatters.isolateUserText(log.notes.trim())],
     ],
     formatters
   )

@@ -1,4 +1,5 @@
 import { Skia, TextDirection } from '@shopify/react-native-skia'
+import { markTextDirection } from '../../localization/bidi'
 import { getFontFamily } from '../fonts'
 import { colors } from '../theme'
 
@@ -27,7 +28,7 @@ export function createLabelFactory(fontProvider, isRtl) {
     const paragraphStyle = { textDirection: isRtl ? TextDirection.RTL : TextDirection.LTR }
     const paragraph = Skia.ParagraphBuilder.Make(paragraphStyle, fontProvider)
       .pushStyle({ fontFamilies, fontSize: size, color: Skia.Color(color), shadows })
-      .addText(text)
+      .addText(isRtl ? markTextDirection(text) : text)
       .build()
 
     // The second layout shrinks the box to the text, so that right-aligned text starts at x = 0.

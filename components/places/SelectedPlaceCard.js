@@ -25,7 +25,7 @@ function CardHeading({ icon, title, subtitle }) {
 /** The place under the pin, or an invitation while `place` is null. */
 export function SelectedPlaceCard({ place, onEditTimeZone, onEditElevation }) {
   const formatters = useFormatters()
-  const { t, formatCoordinates, formatElevation } = formatters
+  const { t, formatElevation, isNamedByCoordinates } = formatters
   const nowMs = useNow()
 
   if (!place) {
@@ -40,7 +40,7 @@ export function SelectedPlaceCard({ place, onEditTimeZone, onEditElevation }) {
     )
   }
   const coordinates = formatPreciseCoordinates(place, formatters)
-  const isUnnamed = place.name === formatCoordinates(place)
+  const isUnnamed = isNamedByCoordinates(place)
   return (
     <Section>
       <CardHeading

@@ -8,7 +8,7 @@ import { colors } from '../theme'
 import { Row } from '../ui/Row'
 
 export function ReminderRow({ reminder, nowMs }) {
-  const { t, formatDate, formatDateTime } = useFormatters()
+  const { t, formatDate, formatDateTime, isolateUserText } = useFormatters()
   const navigation = useNavigation()
   const place = useAppStore((state) => state.places[reminder.placeId])
   const openEditor = () => navigation.navigate('ReminderEditor', { reminderId: reminder.id })
@@ -31,7 +31,7 @@ export function ReminderRow({ reminder, nowMs }) {
     <Row
       label={formatDateTime(reminder.fireAt, place.timeZone, { hasYear })}
       labelColor={isPast ? colors.textSecondary : undefined}
-      hint={details.filter(Boolean).join(' · ')}
+      hint={details.filter(Boolean).map(isolateUserText).join(' · ')}
       onPress={openEditor}
     />
   )

@@ -1,5 +1,6 @@
 import { Text } from 'react-native'
 import { useIsRtl } from '../../hooks/useIsRtl'
+import { markTextDirection } from '../../localization/bidi'
 import { getFontFamily } from '../fonts'
 import { colors } from '../theme'
 
@@ -16,6 +17,9 @@ const VARIANTS = {
 
 const LABEL_LETTER_SPACING = 0.7
 
+/** The Arabic font is 1.5 em tall, and a phone clips what a shorter line cannot hold. */
+const ARABIC_LINE_CLASS = 'leading-[1.5]'
+
 /**
  * All text of the app. `variant` sets size, weight and colour; `weight` and `color` override them.
  * `isTabular` gives digits equal widths, for figures that change or line up.
@@ -27,6 +31,7 @@ export function AppText({
   isTabular,
   className = '',
   style,
+  children,
   ...props
 }) {
   const isRtl = useIsRtl()
@@ -40,6 +45,12 @@ export function AppText({
     writingDirection: isRtl ? 'rtl' : 'ltr',
   }
   return (
-    <Text className={`${defaults.sizeClass} ${className}`} style={[textStyle, style]} {...props} />
+    <Text
+      className={`${defaults.sizeClass} ${isRtl ? ARABIC_LINE_CLASS : ''} ${className}`}
+      style={[textStyle, style]}
+      {...props}
+    >
+      {isRtl && typeof children === 'string' ? markTextDirection(children) : children}
+    </Text>
   )
 }

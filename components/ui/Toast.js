@@ -38,6 +38,8 @@ function ToastMessage({ message, tone, isVisible }) {
 }
 
 const toastConfig = {
+  // The library mounts this type, hidden, until the first toast. It is wider than a small screen.
+  success: () => null,
   message: ({ props, isVisible }) => <ToastMessage {...props} isVisible={isVisible} />,
 }
 

@@ -1,3 +1,5 @@
+import { isolateLeftToRight } from '../bidi'
+
 // Arabic does not abbreviate the names of days and months.
 const WEEKDAYS = ['الأحد', 'الاثنين', 'الثلاثاء', 'الأربعاء', 'الخميس', 'الجمعة', 'السبت']
 const MONTHS = [
@@ -24,7 +26,7 @@ export default {
   dateTime: '{{date}}، {{time}}',
   nextDay: 'في اليوم التالي',
   previousDay: 'في اليوم السابق',
-  percent: '{{value}}%',
+  percent: isolateLeftToRight('{{value}}%'),
   minutes: '{{value}}\u00a0د',
   hours: '{{value}}\u00a0ساعة',
   hoursMinutes: '{{hours}}\u00a0س {{minutes}}\u00a0د',
