@@ -1,16 +1,15 @@
-import { Skia, TileMode } from '@shopify/react-native-skia'
-
 import { computeMoonAppearance } from '../astronomy/moonAppearance'
 import { computeMoonPosition, computeSunPosition } from '../astronomy/positions'
 import { drawMoonPhase } from '../components/drawing/drawMoonPhase'
-import { createShaderPaint } from '../components/drawing/paints'
+import { createVerticalGradientPaint } from '../components/drawing/gradients'
 import { renderImage } from '../components/drawing/renderImage'
 import { computeSkyColors } from '../components/drawing/skyColors'
 import { createAppStore } from '../store/createAppStore'
-import { addDays, MINUTE_MS } from '../utils/dates'
+import { addDays } from '../utils/dates'
 import { computeEvening, getViewingTime } from '../utils/evening'
 import { getLocalDate, roundToMinute } from '../utils/localTime'
 import { findNextFirstCrescent, listLunations } from '../utils/lunations'
+import { computeFireTime, DEFAULT_OFFSET_MIN } from '../utils/reminders'
 
 const PLACE_DRAFTS = [
   { name: 'Makkah', lat: 21.4225, lon: 39.8262, elevationM: 277, timeZone: 'Asia/Riyadh' },
@@ -57,7 +56,6 @@ const SAMPLE_LOGS = [
 
 const HISTORY_DAY_COUNT = 120
 const HISTORY_LUNATION_COUNT = 5
-const REMINDER_OFFSET_MIN = 30
 const CAPTURE_SIZE = { width: 390, height: 520, scale: 2 }
 const CAPTURE_MOON_RADIUS = 70
 
@@ -69,18 +67,12 @@ function listPastCrescentDates(place, today) {
     .reverse()
 }
 
-function renderCapture(place, timeMs) {
+function renderSampleCapture(place, timeMs) {
   const { width, height } = CAPTURE_SIZE
   const skyColors = computeSkyColors(computeSunPosition(place, timeMs).altitudeDeg)
-  const gradient = Skia.Shader.MakeLinearGradient(
-    Skia.Point(0, 0),
-    Skia.Point(0, height),
-    skyColors.map((color) => Skia.Color(color)),
-    null,
-    TileMode.Clamp
-  )
+
   return renderImage(CAPTURE_SIZE, (canvas) => {
-    canvas.drawPaint(createShaderPaint(gradient))
+    canvas.drawPaint(createVerticalGradientPaint({ bottom: height, colors: skyColors }))
     drawMoonPhase(canvas, {
       ...computeMoonAppearance(place, timeMs),
       x: width / 2,
@@ -92,7 +84,7 @@ function renderCapture(place, timeMs) {
 
 function addCapture(store, place, timeMs, category) {
   const { altitudeDeg, azimuthDeg } = computeMoonPosition(place, timeMs)
-  return store.getState().addCapture(renderCapture(place, timeMs), {
+  return store.getState().addCapture(renderSampleCapture(place, timeMs), {
     placeId: place.id,
     timeMs,
     isPreview: false,
@@ -120,14 +112,14 @@ async function addLogs(store, places, today) {
 }
 
 function addReminder(store, place, today) {
-  const { date, sunset } = findNextFirstCrescent(place, addDays(today, 1), 0).firstCrescent
+  const evening = findNextFirstCrescent(place, addDays(today, 1), 0).firstCrescent
   return store.getState().saveReminder({
     id: 'sample-reminder',
     placeId: place.id,
-    date,
-    offsetMin: REMINDER_OFFSET_MIN,
+    date: evening.date,
+    offsetMin: DEFAULT_OFFSET_MIN,
     note: 'Bring the tripod',
-    fireAt: sunset - REMINDER_OFFSET_MIN * MINUTE_MS,
+    fireAt: computeFireTime(evening, DEFAULT_OFFSET_MIN),
   })
 }
 

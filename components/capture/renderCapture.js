@@ -1,8 +1,9 @@
 // The camera preview and the gradient are native views that no Skia snapshot includes, so a capture
 // paints its background again, under the same overlay code as the live view.
-import { FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia'
+import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia'
 import { computeStillRotationDeg } from '../../utils/stillRotation'
-import { createFillPaint, createShaderPaint } from '../drawing/paints'
+import { createVerticalGradientPaint } from '../drawing/gradients'
+import { createFillPaint } from '../drawing/paints'
 import { renderImage } from '../drawing/renderImage'
 import { SKY_BACKGROUND_COLORS } from '../sky/skyTheme'
 import { colors } from '../theme'
@@ -33,14 +34,7 @@ function drawStill(canvas, still, rollDeg, { width, height }) {
 }
 
 function drawGradient(canvas, { height }) {
-  const shader = Skia.Shader.MakeLinearGradient(
-    Skia.Point(0, 0),
-    Skia.Point(0, height),
-    SKY_BACKGROUND_COLORS.map((color) => Skia.Color(color)),
-    null,
-    TileMode.Clamp
-  )
-  canvas.drawPaint(createShaderPaint(shader))
+  canvas.drawPaint(createVerticalGradientPaint({ bottom: height, colors: SKY_BACKGROUND_COLORS }))
 }
 
 /**

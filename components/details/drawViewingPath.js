@@ -2,9 +2,9 @@
 // unless the path is so wide that the picture would then reach past the zenith.
 import { Skia } from '@shopify/react-native-skia'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
+import { drawTwilightSky } from '../drawing/drawTwilightSky'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { createLabelLayer } from '../plan/createLabelLayer'
-import { drawSky } from '../plan/drawHorizonBackdrop'
 import { applyOpacity, colors } from '../theme'
 import { drawAltitudeGrid } from './drawAltitudeGrid'
 
@@ -102,7 +102,7 @@ export function drawViewingPath(canvas, details, { width, height, createLabel, f
   const view = createView(track, width, height)
   const labels = createLabelLayer(createLabel, width)
 
-  drawSky(canvas, { sun: { sunsetOffsetDeg: 0, altitudeDeg: TWILIGHT_SUN_ALTITUDE_DEG } }, view)
+  drawTwilightSky(canvas, { sunsetOffsetDeg: 0, altitudeDeg: TWILIGHT_SUN_ALTITUDE_DEG }, view)
   drawAltitudeGrid(canvas, labels, view, formatters)
   canvas.drawPath(
     Skia.Path.Polygon(track.map(view.project), false),

@@ -1,6 +1,7 @@
-import { ClipOp, Skia, TileMode } from '@shopify/react-native-skia'
+import { ClipOp, Skia } from '@shopify/react-native-skia'
+import { createVerticalGradientPaint } from '../drawing/gradients'
 import { drawLabel } from '../drawing/labels'
-import { createFillPaint, createShaderPaint, createStrokePaint } from '../drawing/paints'
+import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { applyOpacity, colors } from '../theme'
 
 const MARKER_RADIUS = 5
@@ -39,10 +40,10 @@ function createScales({ startMs, endMs, track }, { width, height, isRtl }) {
 }
 
 function createAreaPaint(horizonY) {
-  const stops = [0.2, 0.02].map((opacity) => Skia.Color(applyOpacity(colors.moonLit, opacity)))
-  const start = Skia.Point(0, 0)
-  const end = Skia.Point(0, horizonY)
-  return createShaderPaint(Skia.Shader.MakeLinearGradient(start, end, stops, null, TileMode.Clamp))
+  return createVerticalGradientPaint({
+    bottom: horizonY,
+    colors: [0.2, 0.02].map((opacity) => applyOpacity(colors.moonLit, opacity)),
+  })
 }
 
 function drawTrack(canvas, track, { getX, getY }, width) {
@@ -50,10 +51,8 @@ function drawTrack(canvas, track, { getX, getY }, width) {
   const points = track.map(({ timeMs, altitudeDeg }) => Skia.Point(getX(timeMs), getY(altitudeDeg)))
   const [firstX, lastX] = [points[0].x, points.at(-1).x]
   const baseline = [Skia.Point(lastX, horizonY), Skia.Point(firstX, horizonY)]
-  const curve = Skia.PathBuilder.Make().addPoly(points, false).build()
-  const area = Skia.PathBuilder.Make()
-    .addPoly([...points, ...baseline], true)
-    .build()
+  const curve = Skia.Path.Polygon(points, false)
+  const area = Skia.Path.Polygon([...points, ...baseline], true)
 
   canvas.drawPath(curve, createStrokePaint(applyOpacity(colors.text, 0.4), 1, [1.5, 4]))
   canvas.drawLine(firstX, horizonY, lastX, horizonY, createStrokePaint(LINE_COLOR, 1))

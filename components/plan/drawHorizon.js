@@ -1,7 +1,10 @@
 // Plan's picture of the horizon. The screen and the shared image both draw it with `drawHorizon`.
+import { Skia } from '@shopify/react-native-skia'
 import { createHorizonView } from '../../utils/horizonView'
+import { drawTwilightSky } from '../drawing/drawTwilightSky'
+import { createVerticalGradientPaint } from '../drawing/gradients'
+import { colors } from '../theme'
 import { createLabelLayer } from './createLabelLayer'
-import { drawGround, drawSky } from './drawHorizonBackdrop'
 import {
   addMoonBelowLabel,
   drawMoon,
@@ -17,19 +20,29 @@ const GROUND_HEIGHT = 32
 /** The height of the picture below its header. */
 export const HORIZON_HEIGHT = SKY_HEIGHT + GROUND_HEIGHT
 
+/** Covers whatever was drawn below the horizon. */
+function drawGround(canvas, { width, horizonY }) {
+  const paint = createVerticalGradientPaint({
+    top: horizonY,
+    bottom: horizonY + GROUND_HEIGHT,
+    colors: [colors.ground, colors.background],
+  })
+  canvas.drawRect(Skia.XYWHRect(0, horizonY, width, GROUND_HEIGHT), paint)
+}
+
 /** Paints `scene` on `width` points. The top `headerHeight` points are empty sky, for a header. */
 export function drawHorizon(canvas, scene, { width, headerHeight, createLabel, formatters }) {
   const horizonY = headerHeight + SKY_HEIGHT
   const view = createHorizonView(scene, { width, skyHeight: SKY_HEIGHT, horizonY })
   const context = { view, formatters, labels: createLabelLayer(createLabel, width) }
 
-  drawSky(canvas, scene, view)
+  drawTwilightSky(canvas, scene.sun, view)
   if (scene.isMoonUp) drawMoon(canvas, scene, context)
   else addMoonBelowLabel(context)
   if (scene.sunsetAzimuthDeg !== null) drawSunsetPoint(canvas, scene.sunsetAzimuthDeg, context)
   else if (scene.sun.altitudeDeg > 0) drawSun(canvas, scene.sun, context)
   for (const planet of scene.planets) drawPlanet(canvas, planet, context)
-  drawGround(canvas, view, GROUND_HEIGHT)
+  drawGround(canvas, view)
   drawAzimuthScale(canvas, context)
   drawAltitudeScale(canvas, context)
   context.labels.draw(canvas)

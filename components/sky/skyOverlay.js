@@ -1,10 +1,11 @@
 // The Skia objects that `drawSky` needs. They are built on the JavaScript thread when the time, the
 // language or the camera changes, so that a frame allocates no paint, shader or text.
-import { createPicture, Skia, TileMode } from '@shopify/react-native-skia'
+import { createPicture, Skia } from '@shopify/react-native-skia'
 import { COMPASS_LABEL_STEP_DEG, COMPASS_POINT_STEP_DEG } from '../../utils/compassLayout'
 import { MOON_RADIUS } from '../../utils/skyLayout'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
-import { createFillPaint, createShaderPaint, createStrokePaint } from '../drawing/paints'
+import { createRadialGradientPaint, createVerticalGradientPaint } from '../drawing/gradients'
+import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { computeSkyColors } from '../drawing/skyColors'
 import { applyOpacity, colors, SKY_STOP_POSITIONS } from '../theme'
 import { GLOW_OPACITIES, STATUS_COLORS } from './skyTheme'
@@ -57,22 +58,17 @@ export function createSkyPaints() {
 /** The gradients span one unit, and each frame scales them into position. */
 function createGlowPaints(sunAltitudeDeg) {
   const skyColors = computeSkyColors(sunAltitudeDeg)
-  const convertColor = (color, opacity) => Skia.Color(applyOpacity(color, opacity))
-  const twilightShader = Skia.Shader.MakeLinearGradient(
-    Skia.Point(0, 0),
-    Skia.Point(0, 1),
-    skyColors.map((color, index) => convertColor(color, GLOW_OPACITIES[index])),
-    SKY_STOP_POSITIONS,
-    TileMode.Clamp
-  )
-  const sunShader = Skia.Shader.MakeRadialGradient(
-    Skia.Point(0, 0),
-    1,
-    [SUN_GLOW_OPACITY, 0].map((opacity) => convertColor(skyColors.at(-1), opacity)),
-    null,
-    TileMode.Clamp
-  )
-  return { twilight: createShaderPaint(twilightShader), sun: createShaderPaint(sunShader) }
+  return {
+    twilight: createVerticalGradientPaint({
+      bottom: 1,
+      colors: skyColors.map((color, index) => applyOpacity(color, GLOW_OPACITIES[index])),
+      positions: SKY_STOP_POSITIONS,
+    }),
+    sun: createRadialGradientPaint({
+      radius: 1,
+      colors: [SUN_GLOW_OPACITY, 0].map((opacity) => applyOpacity(skyColors.at(-1), opacity)),
+    }),
+  }
 }
 
 function recordMoonPhase(illumPct) {

@@ -1,6 +1,7 @@
-import { ImageFormat, Skia, TileMode } from '@shopify/react-native-skia'
+import { ImageFormat, Skia } from '@shopify/react-native-skia'
 
-import { createFillPaint, createShaderPaint } from '../../components/drawing/paints'
+import { createVerticalGradientPaint } from '../../components/drawing/gradients'
+import { createFillPaint } from '../../components/drawing/paints'
 import { CAMERA_PICTURE_COLORS } from './cameraPictureColors'
 
 const WIDTH = 900
@@ -13,14 +14,8 @@ const WINDOW_SIZE = 18
 
 function drawSky(canvas) {
   const { zenith, horizon } = CAMERA_PICTURE_COLORS
-  const gradient = Skia.Shader.MakeLinearGradient(
-    Skia.Point(0, 0),
-    Skia.Point(0, HEIGHT - Math.min(...BUILDING_HEIGHTS)),
-    [Skia.Color(zenith), Skia.Color(horizon)],
-    null,
-    TileMode.Clamp
-  )
-  canvas.drawPaint(createShaderPaint(gradient))
+  const bottom = HEIGHT - Math.min(...BUILDING_HEIGHTS)
+  canvas.drawPaint(createVerticalGradientPaint({ bottom, colors: [zenith, horizon] }))
 }
 
 function drawSkyline(canvas) {
