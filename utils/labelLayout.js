@@ -1,6 +1,6 @@
 const LABEL_MARGIN = 3
 
-function areBoxesOverlapping(first, second) {
+export function areBoxesOverlapping(first, second) {
   'worklet'
   return (
     first.x < second.x + second.width + LABEL_MARGIN &&

@@ -1,7 +1,7 @@
 // The altitudes of the Sun and the Moon against time, with the instants of the table marked.
 import { Skia } from '@shopify/react-native-skia'
+import { createLabelLayer } from '../drawing/createLabelLayer'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
-import { createLabelLayer } from '../plan/createLabelLayer'
 import { applyOpacity, colors } from '../theme'
 import { drawAltitudeGrid } from './drawAltitudeGrid'
 

@@ -1,7 +1,7 @@
 // The right triangle that the Sun and the Moon make on the sky, to scale and never mirrored.
+import { createLabelLayer } from '../drawing/createLabelLayer'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
-import { createLabelLayer } from '../plan/createLabelLayer'
 import { colors } from '../theme'
 
 export const ARC_TRIANGLE_HEIGHT = 196

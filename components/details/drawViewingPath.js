@@ -1,10 +1,10 @@
 // The Moon's path over the horizon, with its steps timed. Altitude and azimuth share one scale,
 // unless the path is so wide that the picture would then reach past the zenith.
 import { Skia } from '@shopify/react-native-skia'
+import { createLabelLayer } from '../drawing/createLabelLayer'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { drawTwilightSky } from '../drawing/drawTwilightSky'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
-import { createLabelLayer } from '../plan/createLabelLayer'
 import { applyOpacity, colors } from '../theme'
 import { drawAltitudeGrid } from './drawAltitudeGrid'
 

@@ -1,10 +1,10 @@
 // Plan's picture of the horizon. The screen and the shared image both draw it with `drawHorizon`.
 import { Skia } from '@shopify/react-native-skia'
 import { createHorizonView } from '../../utils/horizonView'
+import { createLabelLayer } from '../drawing/createLabelLayer'
 import { drawTwilightSky } from '../drawing/drawTwilightSky'
 import { createVerticalGradientPaint } from '../drawing/gradients'
 import { colors } from '../theme'
-import { createLabelLayer } from './createLabelLayer'
 import {
   addMoonBelowLabel,
   drawMoon,

@@ -1,8 +1,8 @@
 import { Skia } from '@shopify/react-native-skia'
-import { drawLabel } from '../drawing/labels'
-import { createFillPaint } from '../drawing/paints'
+import { areBoxesOverlapping, createLabelBox } from '../../utils/labelLayout'
+import { drawLabel } from './labels'
+import { createFillPaint } from './paints'
 
-const LABEL_MARGIN = 3
 const BACKING_COLOR = 'rgba(12,9,28,0.6)'
 const BACKING_PADDING = { x: 6, y: 2 }
 
@@ -20,22 +20,13 @@ function drawBacking(canvas, { x, y, width, height }) {
   )
 }
 
-function doBoxesOverlap(first, second) {
-  return (
-    first.x < second.x + second.width + LABEL_MARGIN &&
-    second.x < first.x + first.width + LABEL_MARGIN &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  )
-}
-
 /** Collects the labels of a picture `width` points wide, most important first, and lets none overlap. */
 export function createLabelLayer(createLabel, width) {
   const boxes = []
 
   function isFree(box) {
     const isInside = box.x >= 0 && box.x + box.width <= width
-    return isInside && !boxes.some((other) => doBoxesOverlap(box, other))
+    return isInside && !boxes.some((other) => areBoxesOverlapping(box, other))
   }
 
   return {
@@ -47,14 +38,9 @@ export function createLabelLayer(createLabel, width) {
     addLabel(text, options, positions) {
       const label = createLabel(text, options)
       const freeBox = positions
-        .map(({ x, y, anchorX, anchorY }) => ({
-          x: x - anchorX * label.width,
-          y: y - anchorY * label.height,
-          width: label.width,
-          height: label.height,
-        }))
+        .map(({ x, y, anchorX, anchorY }) => createLabelBox(label, x, y, anchorX, anchorY))
         .find(isFree)
-      if (freeBox) boxes.push({ ...freeBox, label, hasBacking: options.hasBacking })
+      if (freeBox) boxes.push({ ...freeBox, hasBacking: options.hasBacking })
     },
 
     draw(canvas) {
