@@ -1,7 +1,7 @@
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatCrescentName } from '../../localization/eveningText'
 import { getEventDate } from '../../utils/localTime'
-import { EveningRow } from './EveningRow'
+import { EveningRow } from '../evening/EveningRow'
 
 /** The first crescent of `lunation` at `place`, which a press selects, or that it has none. */
 export function CrescentRow({ place, lunation, onSelect }) {

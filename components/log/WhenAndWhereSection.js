@@ -11,7 +11,7 @@ import { Row } from '../ui/Row'
 import { Section } from '../ui/Section'
 import { CategoryRow } from './CategoryRow'
 import { ClockTimeDialog } from './ClockTimeDialog'
-import { PlaceDialog } from './PlaceDialog'
+import { PlaceChoiceDialog } from './PlaceChoiceDialog'
 
 /** A row that leads with its `value`. The icon stands for `label`, which screen readers say. */
 function FieldRow({ label, value, hint, error, ...props }) {
@@ -95,7 +95,7 @@ export function WhenAndWhereSection({ form: { draft, place, errors, setDraft } }
         />
       )}
       {dialogName === 'place' && (
-        <PlaceDialog
+        <PlaceChoiceDialog
           selectedPlaceId={place.id}
           originalPlaceId={originalPlaceId}
           onSelect={(newPlace) => confirmDraft(changePlace(draft, place, newPlace))}

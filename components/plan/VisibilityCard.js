@@ -3,13 +3,13 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { describeEvening, listEveningStats } from '../../localization/eveningText'
 import { listEveningEvents } from '../../utils/eveningEvents'
+import { EveningTimeline } from '../evening/EveningTimeline'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { CategoryBadge } from '../ui/CategoryBadge'
 import { IconButton } from '../ui/IconButton'
 import { PANEL_CLASS } from '../ui/Panel'
 import { StatStrip } from '../ui/StatStrip'
-import { EveningTimeline } from './EveningTimeline'
 
 const NO_CATEGORY_ICONS = { polar_day: 'sunny-outline', moon_circumpolar: 'sync-outline' }
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react'
 import { useSetting } from '../../hooks/useAppStore'
 import { useToday } from '../../hooks/useNow'
 import { findNextFirstCrescent } from '../../utils/lunations'
-import { NextCrescent } from '../plan/NextCrescent'
+import { NextCrescent } from '../evening/NextCrescent'
 
 /** Offers the next first crescent in one tap, unless `date` already is that evening. */
 export function CrescentSuggestion({ place, date, onSelect }) {

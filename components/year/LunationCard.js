@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatMonthTitle } from '../../localization/calendarText'
-import { EveningRow } from '../calendar/EveningRow'
+import { EveningRow } from '../evening/EveningRow'
 import { CategoryBadge } from '../ui/CategoryBadge'
 import { Row } from '../ui/Row'
 import { Section } from '../ui/Section'

@@ -9,7 +9,7 @@ import { ChoiceRow } from '../ui/ChoiceRow'
 import { Dialog } from '../ui/Dialog'
 
 /** Offers the active place, the saved ones, and `originalPlaceId` even if it is neither. */
-export function PlaceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCancel }) {
+export function PlaceChoiceDialog({ selectedPlaceId, originalPlaceId, onSelect, onCancel }) {
   const formatters = useFormatters()
   const { t } = formatters
   const places = useAppStore(
