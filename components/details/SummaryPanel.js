@@ -1,7 +1,8 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { describeQMargin, formatQ } from '../../localization/detailsText'
-import { describeEvening, listEveningStats } from '../../localization/eveningText'
+import { listEveningStats } from '../../localization/eveningText'
+import { EveningVerdict } from '../evening/EveningVerdict'
 import { AppText } from '../ui/AppText'
 import { CategoryBadge } from '../ui/CategoryBadge'
 import { Panel } from '../ui/Panel'
@@ -30,16 +31,12 @@ function QScale({ evening }) {
 /** Yallop's verdict, and on a new crescent evening where its q lies on the scale. */
 export function SummaryPanel({ place, evening }) {
   const formatters = useFormatters()
-  const { headline, detail } = describeEvening(place, evening, formatters)
 
   return (
     <Panel className='gap-3 py-4'>
       <View accessible className='flex-row items-center gap-3 px-4'>
         <CategoryBadge category={evening.category} size={44} />
-        <View className='flex-1'>
-          <AppText variant='heading'>{headline}</AppText>
-          <AppText variant='hint'>{detail}</AppText>
-        </View>
+        <EveningVerdict place={place} evening={evening} className='flex-1' />
       </View>
       {evening.visibilityStatus === 'new_crescent' && <QScale evening={evening} />}
       <View className='mx-4 border-t border-hairline pt-3'>

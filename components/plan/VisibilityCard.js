@@ -1,9 +1,10 @@
 import { Pressable, View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
-import { describeEvening, listEveningStats } from '../../localization/eveningText'
+import { listEveningStats } from '../../localization/eveningText'
 import { listEveningEvents } from '../../utils/eveningEvents'
 import { EveningTimeline } from '../evening/EveningTimeline'
+import { EveningVerdict } from '../evening/EveningVerdict'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { CategoryBadge } from '../ui/CategoryBadge'
@@ -13,22 +14,23 @@ import { StatStrip } from '../ui/StatStrip'
 
 const NO_CATEGORY_ICONS = { polar_day: 'sunny-outline', moon_circumpolar: 'sync-outline' }
 
-function Verdict({ place, evening, crescentName, onOpenDetails }) {
-  const formatters = useFormatters()
-  const { t } = formatters
+function CardHeader({ place, evening, crescentName, onOpenDetails }) {
+  const { t } = useFormatters()
   const isStacked = useIsNarrow()
-  const { headline, detail } = describeEvening(place, evening, formatters)
 
   const text = (
-    <View accessible className={isStacked ? '' : 'flex-1 ps-3'}>
+    <EveningVerdict
+      accessible
+      place={place}
+      evening={evening}
+      className={isStacked ? '' : 'flex-1 ps-3'}
+    >
       {crescentName && (
         <AppText variant='label' color={colors.accentText}>
           {t('plan.firstCrescent', { crescentName })}
         </AppText>
       )}
-      <AppText variant='heading'>{headline}</AppText>
-      <AppText variant='hint'>{detail}</AppText>
-    </View>
+    </EveningVerdict>
   )
 
   return (
@@ -68,7 +70,7 @@ export function VisibilityCard({ place, evening, crescentName, onOpenDetails }) 
       className={`${PANEL_CLASS} gap-2.5 px-4 py-3.5`}
       onPress={onOpenDetails}
     >
-      <Verdict
+      <CardHeader
         place={place}
         evening={evening}
         crescentName={crescentName}

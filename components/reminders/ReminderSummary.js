@@ -4,11 +4,11 @@ import { View } from 'react-native'
 import { computeMoonAppearance } from '../../astronomy/moonAppearance'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
-import { describeEvening } from '../../localization/eveningText'
 import { getViewingTime } from '../../utils/evening'
 import { listEveningEvents } from '../../utils/eveningEvents'
 import { computeSkyColors } from '../drawing/skyColors'
 import { EveningTimeline } from '../evening/EveningTimeline'
+import { EveningVerdict } from '../evening/EveningVerdict'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { CategoryBadge } from '../ui/CategoryBadge'
@@ -60,7 +60,6 @@ function EveningMoon({ place, evening }) {
 export function ReminderSummary({ place, evening, fireAt }) {
   const formatters = useFormatters()
   const isStacked = useIsNarrow()
-  const { headline, detail } = describeEvening(place, evening, formatters)
   const events = useIsNarrow(MIN_TIMELINE_WIDTH) ? [] : listEveningEvents(evening)
   const skyColors = computeSkyColors(
     POLAR_SUN_ALTITUDES_DEG[evening.visibilityStatus] ?? DUSK_SUN_ALTITUDE_DEG
@@ -90,10 +89,7 @@ export function ReminderSummary({ place, evening, fireAt }) {
       <View className='gap-2.5 px-4 py-3.5'>
         <View accessible className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
           <CategoryBadge category={evening.category} size={44} />
-          <View className='shrink'>
-            <AppText variant='heading'>{headline}</AppText>
-            <AppText variant='hint'>{detail}</AppText>
-          </View>
+          <EveningVerdict place={place} evening={evening} className='shrink' />
         </View>
         {events.length > 0 && (
           <EveningTimeline events={events} date={evening.date} timeZone={place.timeZone} />
