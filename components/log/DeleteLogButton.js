@@ -1,38 +1,23 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAppStore } from '../../hooks/useAppStore'
-import { Button } from '../ui/Button'
-import { ConfirmDialog } from '../ui/ConfirmDialog'
+import { DeleteButton } from '../ui/DeleteButton'
 
 export function DeleteLogButton({ logId, onDeleted }) {
   const { t } = useTranslation()
   const deleteLog = useAppStore((state) => state.deleteLog)
   const hasCaptures = useAppStore((state) => state.logs[logId]?.captureIds.length > 0)
-  const [isConfirming, setIsConfirming] = useState(false)
 
-  function confirmDeletion() {
-    setIsConfirming(false)
+  function handleDelete() {
     deleteLog(logId)
     onDeleted()
   }
 
   return (
-    <>
-      <Button
-        variant='danger'
-        icon='trash-outline'
-        title={t('log.delete.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('log.delete.title')}
-          message={t(hasCaptures ? 'log.delete.messageWithCaptures' : 'log.delete.message')}
-          confirmTitle={t('common.delete')}
-          onConfirm={confirmDeletion}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
-    </>
+    <DeleteButton
+      title={t('log.delete.action')}
+      dialogTitle={t('log.delete.title')}
+      dialogMessage={t(hasCaptures ? 'log.delete.messageWithCaptures' : 'log.delete.message')}
+      onDelete={handleDelete}
+    />
   )
 }
