@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { CapturesSection } from '../components/log/CapturesSection'
@@ -12,6 +12,7 @@ import { ButtonRow } from '../components/ui/ButtonRow'
 import { StackScreen } from '../components/ui/StackScreen'
 import { showToast } from '../components/ui/Toast'
 import { UnsavedChangesGuard } from '../components/ui/UnsavedChangesGuard'
+import { useCloseEditor } from '../hooks/useCloseEditor'
 import { useLogForm } from '../hooks/useLogForm'
 import { attachCapture } from '../store/forms/logDraft'
 
@@ -31,14 +32,10 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   const sectionOffsetsRef = useRef({})
   const [areDetailsExpanded, setAreDetailsExpanded] = useState(false)
   const [isChoosingCapture, setIsChoosingCapture] = useState(false)
-  const [isClosing, setIsClosing] = useState(false)
-
-  // Closing waits for a render, in which the guard is released.
-  useEffect(() => {
-    if (!isClosing) return
+  const { isClosing, closeEditor } = useCloseEditor(() => {
     if (isAttaching) navigation.navigate('Tabs', { screen: 'Log' }, { pop: true })
     else navigation.goBack()
-  }, [isAttaching, isClosing, navigation])
+  })
 
   function storeSectionOffset(sectionName, { nativeEvent }) {
     sectionOffsetsRef.current[sectionName] = nativeEvent.layout.y
@@ -63,7 +60,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   function closeAfterSave() {
     // The toast of a failed write comes later, and replaces this one.
     showToast(t('log.saved'), 'success')
-    setIsClosing(true)
+    closeEditor()
   }
 
   function attachStoredCapture(capture) {
@@ -107,7 +104,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
         {!isAttaching && capturesSection}
         {isStored && (
           <View className='pt-3'>
-            <DeleteLogButton logId={draft.id} onDeleted={() => setIsClosing(true)} />
+            <DeleteLogButton logId={draft.id} onDeleted={closeEditor} />
           </View>
         )}
       </StackScreen>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { CrescentSuggestion } from '../components/reminders/CrescentSuggestion'
 import { DeleteReminderButton } from '../components/reminders/DeleteReminderButton'
@@ -13,6 +13,7 @@ import { StackScreen } from '../components/ui/StackScreen'
 import { TextField } from '../components/ui/TextField'
 import { showToast } from '../components/ui/Toast'
 import { UnsavedChangesGuard } from '../components/ui/UnsavedChangesGuard'
+import { useCloseEditor } from '../hooks/useCloseEditor'
 import { useFormatters } from '../hooks/useFormatters'
 import { usePermission } from '../hooks/usePermission'
 import { useReminderForm } from '../hooks/useReminderForm'
@@ -25,12 +26,7 @@ export function ReminderEditorScreen({ navigation, route }) {
   const { draft, place, evening, fireAt, errors, updateDraft } = form
   const permission = usePermission('notifications')
   const [isSaving, setIsSaving] = useState(false)
-  const [isClosing, setIsClosing] = useState(false)
-
-  // Closing waits for a render, in which the guard is released.
-  useEffect(() => {
-    if (isClosing) navigation.goBack()
-  }, [isClosing, navigation])
+  const { isClosing, closeEditor } = useCloseEditor(() => navigation.goBack())
 
   const formatError = (key) => t(key, { limit: MAX_NOTE_LENGTH })
 
@@ -57,7 +53,7 @@ export function ReminderEditorScreen({ navigation, route }) {
     } else {
       showToast(t('reminders.savedWithoutPermission'), 'warning')
     }
-    setIsClosing(true)
+    closeEditor()
   }
 
   return (
@@ -91,9 +87,7 @@ export function ReminderEditorScreen({ navigation, route }) {
           />
         </Panel>
         <ExactAlarmNotice />
-        {reminderId && (
-          <DeleteReminderButton reminderId={reminderId} onDeleted={() => setIsClosing(true)} />
-        )}
+        {reminderId && <DeleteReminderButton reminderId={draft.id} onDeleted={closeEditor} />}
       </StackScreen>
       <UnsavedChangesGuard hasChanges={form.hasChanges && !isClosing} />
     </>
