@@ -26,7 +26,7 @@ export const LATIN_FAMILIES = {
   semibold: 'Inter_600SemiBold',
 }
 
-export const ARABIC_FAMILIES = {
+const ARABIC_FAMILIES = {
   light: 'IBMPlexSansArabic_300Light',
   regular: 'IBMPlexSansArabic_400Regular',
   semibold: 'IBMPlexSansArabic_600SemiBold',

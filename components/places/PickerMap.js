@@ -1,18 +1,16 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useMapTiles } from '../../hooks/useMapTiles'
 import { useServices } from '../../hooks/useServices'
-import { SCREEN_MARGIN } from '../theme'
 import { Panel } from '../ui/Panel'
+import { usePanelWidth } from '../ui/usePanelWidth'
 import { computeMapHeight } from '../worldMap/viewport'
 import { OutlineMap } from './OutlineMap'
-
-const PANEL_BORDER_WIDTH = 1
 
 /** Google's map, or the land outline while its tiles are unavailable. `place` may be null. */
 export function PickerMap({ place, focusPosition, onPinChange }) {
   const { MapView } = useServices().map
   const { canLoadTiles, isUnavailable, reportTilesLoaded } = useMapTiles()
-  const width = useWindowDimensions().width - 2 * (SCREEN_MARGIN + PANEL_BORDER_WIDTH)
+  const width = usePanelWidth()
   const height = computeMapHeight(width)
 
   return (
