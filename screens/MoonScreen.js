@@ -11,7 +11,7 @@ import { useActivePlace, useAppStore, useSetting } from '../hooks/useAppStore'
 import { useFormatters } from '../hooks/useFormatters'
 import { useMoonDay } from '../hooks/useMoonDay'
 import { useToday } from '../hooks/useNow'
-import { splitDate } from '../utils/dates'
+import { isSameYear } from '../utils/dates'
 
 export function MoonScreen({ navigation }) {
   const { t, formatDate, formatHijriDate, formatTime, formatUtcOffset } = useFormatters()
@@ -22,7 +22,7 @@ export function MoonScreen({ navigation }) {
   const today = useToday(place.timeZone)
   const { moonDay, moonState, timeSource } = useMoonDay(place, planDate)
 
-  const hasYear = splitDate(planDate).year !== splitDate(today).year
+  const hasYear = !isSameYear(planDate, today)
   const subtitle = t(`moon.subtitles.${timeSource}`, {
     date: formatDate(planDate, { hasYear }),
     hijriDate: formatHijriDate(planDate),

@@ -53,6 +53,10 @@ export function addMonths({ year, month }, monthCount) {
   return { year: Math.floor(monthIndex / 12), month: (monthIndex % 12) + 1 }
 }
 
+export function isSameYear(firstDate, secondDate) {
+  return splitDate(firstDate).year === splitDate(secondDate).year
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate, endDate) {
   return convertDateToDayNumber(endDate) - convertDateToDayNumber(startDate)

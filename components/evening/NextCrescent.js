@@ -1,6 +1,6 @@
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatCrescentName } from '../../localization/eveningText'
-import { countDaysBetween, splitDate } from '../../utils/dates'
+import { countDaysBetween, isSameYear } from '../../utils/dates'
 import { applyOpacity, colors } from '../theme'
 import { CategoryBadge } from '../ui/CategoryBadge'
 import { Notice } from '../ui/Notice'
@@ -25,7 +25,7 @@ export function NextCrescent({ lunation, planDate, onSelect }) {
         leading={<CategoryBadge category={category} />}
         label={t('plan.nextCrescent', { crescentName: formatCrescentName(lunation, formatters) })}
         hint={t('plan.nextCrescentIn', {
-          date: formatDate(date, { hasYear: splitDate(date).year !== splitDate(planDate).year }),
+          date: formatDate(date, { hasYear: !isSameYear(date, planDate) }),
           count: countDaysBetween(planDate, date),
         })}
         onPress={() => onSelect(date)}

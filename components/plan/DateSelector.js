@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useToday } from '../../hooks/useNow'
-import { addDays, MAX_DATE, MIN_DATE, splitDate } from '../../utils/dates'
+import { addDays, isSameYear, MAX_DATE, MIN_DATE } from '../../utils/dates'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { DateDialog } from '../ui/DateDialog'
@@ -20,7 +20,7 @@ export function DateSelector({ date, timeZone, onChange }) {
   const today = useToday(timeZone)
   const [isPicking, setIsPicking] = useState(false)
   const isNarrow = useIsNarrow(MIN_WIDTH_WITH_TODAY_TITLE)
-  const hasYear = splitDate(date).year !== splitDate(today).year
+  const hasYear = !isSameYear(date, today)
 
   function confirmDate(pickedDate) {
     setIsPicking(false)

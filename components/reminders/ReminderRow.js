@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
-import { splitDate } from '../../utils/dates'
+import { isSameYear } from '../../utils/dates'
 import { getLocalDate } from '../../utils/localTime'
 import { hasFired } from '../../utils/reminders'
 import { colors } from '../theme'
@@ -25,7 +25,7 @@ export function ReminderRow({ reminder, nowMs }) {
 
   const isPast = hasFired(reminder, nowMs)
   const today = getLocalDate(nowMs, place.timeZone)
-  const hasYear = splitDate(reminder.date).year !== splitDate(today).year
+  const hasYear = !isSameYear(reminder.date, today)
   const details = [isPast && t('reminders.list.past'), place.name, reminder.note]
   return (
     <Row
