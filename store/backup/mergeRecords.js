@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '../initialState'
 import { reconcilePlaces } from '../placeReferences'
-import { getCaptureFileName, putRecords } from '../records'
+import { getCaptureFileName } from '../records'
 import { selectStoredRecords } from '../selectors'
 
 function isNewer(record, currentRecord) {
@@ -8,8 +8,11 @@ function isNewer(record, currentRecord) {
 }
 
 function mergeCollection(collection, records) {
-  const newerRecords = records.filter((record) => isNewer(record, collection[record.id]))
-  return putRecords(collection, newerRecords)
+  const result = { ...collection }
+  for (const record of records) {
+    if (isNewer(record, result[record.id])) result[record.id] = record
+  }
+  return result
 }
 
 /** The newer preferences win. The backup's place and date apply only before onboarding. */
