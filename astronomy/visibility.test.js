@@ -63,6 +63,14 @@ test("the inputs of q are those of Yallop's record of 1900-05-29", () => {
   })
 })
 
+// Widths from JPL DE421.
+test.each([
+  [2.988, 'new_crescent', { lat: 30.25, lon: 120.17 }, '2014-09-27'],
+  [3.014, 'waxing_moon', { lat: 36.675, lon: 116.995 }, '2010-04-17'],
+])('a width of %p′ gives the status %s', (_, expectedStatus, observer, date) => {
+  expect(computeOnDate(observer, date).visibilityStatus).toBe(expectedStatus)
+})
+
 test('an evening before conjunction gives the coming new moon', () => {
   const { nextConjunction } = computeOnDate({ lat: 29, lon: -81 }, '2020-12-13')
 

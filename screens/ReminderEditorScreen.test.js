@@ -36,6 +36,15 @@ test('stores the offset and the trimmed note', async () => {
   expect(screen.queryByText('New reminder')).toBeNull()
 })
 
+test('offers offsets from 0 to 180 minutes', async () => {
+  await openNewReminder()
+
+  expect(screen.getByLabelText('Before sunset').props).toMatchObject({
+    minimumValue: 0,
+    maximumValue: 180,
+  })
+})
+
 test('a double tap on Save stores one reminder', async () => {
   const services = await openNewReminder()
   const saveButton = screen.getByRole('button', { name: 'Save' })

@@ -131,6 +131,20 @@ describe('restoring', () => {
     expect(scheduledNotifications).toMatchObject([{ fireAt: reminder.fireAt }])
   })
 
+  test('moves the notification of a reminder that the backup updates', async () => {
+    const services = await openSettings({
+      device: { permissions: { notifications: 'granted' } },
+      reminders: [buildReminder({ updatedAt: 1 })],
+    })
+    const fireAt = Date.parse('2027-02-07T18:04:00+03:00')
+    const reminders = [buildReminder({ offsetMin: 10, fireAt, updatedAt: 2 })]
+    await chooseFile(services, await buildBackupBytes({ reminders }))
+
+    await pressAndFinish('Restore')
+
+    expect(services.device.getState().scheduledNotifications).toMatchObject([{ fireAt }])
+  })
+
   test('says when the phone already has everything', async () => {
     const services = await openSettings(RECORDS)
 

@@ -3,6 +3,7 @@ import { setPermissionStatus } from '../../dev/fakes/permission'
 import { buildReminder, LONDON, MAKKAH } from '../../tests/records'
 import {
   advanceTime,
+  enterText,
   pressControl,
   renderApp,
   restartApp,
@@ -44,6 +45,31 @@ test('rewrites the notification when the time format changes', async () => {
   await leaveAndReturn(services)
 
   expect(services.device.getState().scheduledNotifications[0].body).toMatch(/6:34\spm/)
+})
+
+test('rewrites the notification when the language changes', async () => {
+  const { device } = await renderApp({ device: GRANTED, reminders: [buildReminder()] })
+  await pressControl('Settings')
+  await pressControl(/^Language/)
+
+  await pressControl('Français', 'radio')
+
+  expect(device.getState().scheduledNotifications).toMatchObject([
+    { title: expect.stringContaining('ce soir') },
+  ])
+})
+
+test('rewrites the notification when its place is renamed', async () => {
+  const { device } = await renderApp({ device: GRANTED, reminders: [buildReminder()] })
+  await pressControl('Change location')
+  await pressControl('Edit Makkah')
+  await enterText('Name', 'Clock tower')
+
+  await pressControl('Save')
+
+  expect(device.getState().scheduledNotifications).toMatchObject([
+    { title: expect.stringContaining('Clock tower') },
+  ])
 })
 
 test('shows a failure to schedule', async () => {
