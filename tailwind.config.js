@@ -24,6 +24,7 @@ module.exports = {
     spacing: mapValues(defaultTheme.spacing, convertRemToPixels),
     fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size / REM_SIZE}rem`)),
     borderRadius: { ...mapValues(radii, (radius) => `${radius}px`), full: '9999px' },
-    extend: { colors },
+    // NativeWind's width of that name would make `border-hairline` add a border on every side.
+    extend: { colors, borderWidth: { hairline: undefined } },
   },
 }
