@@ -35,6 +35,7 @@ function CoordinateField({ axis, text, sign, error, onTextChange, onSignChange }
       error={error && t(`places.coordinates.errors.${error}`)}
       trailing={
         <SegmentedControl
+          isCompact
           label={t(`places.coordinates.hemisphere.${axis}`)}
           options={options}
           value={sign}

@@ -12,6 +12,7 @@ function SegmentedSetting({ name, label, options, value }) {
   return (
     <Row label={label}>
       <SegmentedControl
+        isCompact
         label={label}
         options={options}
         value={value}

@@ -5,9 +5,10 @@ import { Touchable } from './Touchable'
 
 /**
  * A choice of one among a few `options`, each `{ value, label }` and an optional `spokenLabel`.
- * `label` names the whole group for screen readers.
+ * `label` names the whole group for screen readers. In a row it needs `isCompact`: on a phone,
+ * options that grow would take the whole row from their neighbours.
  */
-export function SegmentedControl({ label, options, value, onChange }) {
+export function SegmentedControl({ label, options, value, isCompact, onChange }) {
   return (
     <View
       role='radiogroup'
@@ -22,7 +23,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role='radio'
             aria-label={option.spokenLabel ?? option.label}
             aria-checked={isSelected}
-            style={{ flexGrow: 1, maxWidth: '100%' }}
+            style={{ flexGrow: isCompact ? 0 : 1, maxWidth: '100%' }}
             className='min-h-11 min-w-11 p-[3px]'
             onPress={() => onChange(option.value)}
           >
