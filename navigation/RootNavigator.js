@@ -49,7 +49,12 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26, a drag on a map, a slider or the calendar would otherwise go back.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {isOnboarded ? (
           <>

@@ -1,5 +1,3 @@
-import { useEffect } from 'react'
-import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { useFormatters } from '../../hooks/useFormatters'
@@ -19,14 +17,10 @@ const MIN_SWIPE_DISTANCE = 60
 export function MonthPager({ system, month, days, onMonthChange, onTitlePress, children }) {
   const formatters = useFormatters()
   const { t } = formatters
-  const navigation = useNavigation()
   const isRtl = useIsRtl()
   const title = formatMonthTitle(system.id, month, formatters)
   const previousMonth = addMonths(month, -1)
   const nextMonth = addMonths(month, 1)
-
-  // From iOS 26, a swipe anywhere on the screen would otherwise go back.
-  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation])
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
