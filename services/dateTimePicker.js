@@ -2,6 +2,9 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent } from 'react'
 import { Platform } from 'react-native'
 
+// The wheels take a fixed width, which can exceed that of a dialog.
+const INLINE_PICKER_STYLE = { alignSelf: 'center', maxWidth: '100%' }
+
 function convertToOptionalDate(timeMs) {
   return Number.isFinite(timeMs) ? new Date(timeMs) : undefined
 }
@@ -22,6 +25,7 @@ function InlinePicker({ use24h, language, onChange, ...props }) {
       {...buildPickerOptions(props)}
       display='spinner'
       themeVariant='dark'
+      style={INLINE_PICKER_STYLE}
       // iOS takes the calendar and the hour cycle from the locale identifier alone.
       locale={`${language}@calendar=gregorian;hours=${use24h ? 'h23' : 'h12'}`}
       onValueChange={(event, date) => onChange(date.getTime())}

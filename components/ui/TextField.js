@@ -75,6 +75,8 @@ export function TextField({
           style={{
             color: colors.text,
             fontFamily: getFontFamily('regular', isRtl),
+            // iOS puts the extra height of a line above its text, which would sit low in one line.
+            ...(!props.multiline && { lineHeight: undefined }),
             outlineStyle: 'solid',
             outlineWidth: 0,
             textAlign: isInputRtl ? 'right' : 'left',
