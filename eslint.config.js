@@ -54,8 +54,21 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          'should-validate-template': true,
+          // Text without a letter needs no translation. The default list also allows upper case.
+          words: { exclude: [/^\P{L}*$/u] },
           'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'message', 'placeholder', 'error'],
+            include: [
+              '.*[lL]abel',
+              '.*[tT]itle',
+              '.*[hH]int',
+              '.*[tT]ext',
+              'value',
+              'note',
+              'message',
+              'placeholder',
+              'error',
+            ],
           },
         },
       ],

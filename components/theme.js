@@ -9,7 +9,7 @@ export const colors = {
   selection: '#52525b',
   hairline: 'rgba(255,255,255,0.12)',
   glass: 'rgba(255,255,255,0.12)',
-  toolbar: 'rgba(0,0,0,0.66)',
+  toolbar: 'rgba(0,0,0,0.8)',
   backdrop: 'rgba(0,0,0,0.72)',
   text: '#fafafa',
   textSoft: '#d4d4d8',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { colors, typeScale } from '../components/theme'
 import { AppText } from '../components/ui/AppText'
 import { Icon } from '../components/ui/Icon'
@@ -11,6 +11,8 @@ const TAB_ICONS = { Plan: 'telescope', Sky: 'compass', Moon: 'moon', Log: 'journ
 const MAX_LABEL_SCALE = 1.3
 const [LABEL_FONT_SIZE, LABEL_LINE_HEIGHT] = typeScale.label
 const MIN_BOTTOM_PADDING = 6
+// iOS has no trait for a tab or a tab list: VoiceOver finds tabs by their 'tabbar' container.
+const CONTAINER_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist'
 
 function TabButton({ name, isSelected, onPress }) {
   const { t } = useTranslation()
@@ -54,7 +56,8 @@ export function TabBar({ state, navigation, insets }) {
 
   return (
     <View
-      role='tablist'
+      accessibilityRole={CONTAINER_ROLE}
+      collapsable={false}
       className='flex-row border-t border-hairline bg-background'
       style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
     >

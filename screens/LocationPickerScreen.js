@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useShallow } from 'zustand/react/shallow'
 import { CoordinatesDialog } from '../components/places/CoordinatesDialog'
 import { PickerMap } from '../components/places/PickerMap'
@@ -33,6 +34,7 @@ export function LocationPickerScreen() {
   const [query, setQuery] = useState('')
   const [isEnteringCoordinates, setIsEnteringCoordinates] = useState(false)
   const [placeDialog, setPlaceDialog] = useState(null)
+  const isMotionReduced = useReducedMotion()
   const scrollRef = useRef(null)
 
   function movePin(position) {
@@ -48,7 +50,7 @@ export function LocationPickerScreen() {
     setQuery('')
     setIsEnteringCoordinates(false)
     Keyboard.dismiss()
-    scrollRef.current.scrollTo({ y: 0 })
+    scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced })
   }
 
   async function selectCurrentLocation() {

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { CapturesSection } from '../components/log/CapturesSection'
 import { DeleteLogButton } from '../components/log/DeleteLogButton'
 import { ObservationSection } from '../components/log/ObservationSection'
@@ -28,6 +29,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   const form = useLogForm(params)
   const { draft, hasChanges, isStored } = form
   const isAttaching = Boolean(params.captureId)
+  const isMotionReduced = useReducedMotion()
   const scrollRef = useRef(null)
   const sectionOffsetsRef = useRef({})
   const [areDetailsExpanded, setAreDetailsExpanded] = useState(false)
@@ -46,7 +48,10 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
       SECTION_FIELDS[name].some((field) => errors[field])
     )
     if (sectionNames.includes('details')) setAreDetailsExpanded(true)
-    scrollRef.current.scrollTo({ y: sectionOffsetsRef.current[sectionNames[0]] })
+    scrollRef.current.scrollTo({
+      y: sectionOffsetsRef.current[sectionNames[0]],
+      animated: !isMotionReduced,
+    })
     showToast(t('log.errors.summary'), 'error')
   }
 

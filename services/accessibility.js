@@ -1,6 +1,8 @@
 import { AccessibilityInfo, PixelRatio } from 'react-native'
 
 export const accessibility = {
-  announce: (text) => AccessibilityInfo.announceForAccessibility(text),
+  /** With `isQueued`, VoiceOver finishes its current speech first. */
+  announce: (text, { isQueued = false } = {}) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: isQueued }),
   getFontScale: () => PixelRatio.getFontScale(),
 }

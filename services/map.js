@@ -2,6 +2,7 @@ import Constants from 'expo-constants'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { Platform } from 'react-native'
 import GoogleMapView, { Marker, PROVIDER_GOOGLE } from 'react-native-maps'
+import { useReducedMotion } from 'react-native-reanimated'
 
 const WORLD_REGION = { latitude: 20, longitude: 20, latitudeDelta: 100, longitudeDelta: 160 }
 const PIN_REGION_SPAN = { latitudeDelta: 1, longitudeDelta: 1 }
@@ -25,13 +26,15 @@ function MapView({ pin, onPinChange, onTilesLoaded, style }) {
     pin ? { ...convertToCoordinate(pin), ...PIN_REGION_SPAN } : WORLD_REGION
   )
   const [isReady, setIsReady] = useState(false)
+  const isMotionReduced = useReducedMotion()
   const mapRef = useRef(null)
   const visibleRegionRef = useRef(initialRegion)
 
   const revealPin = useEffectEvent(() => {
-    if (pin && !isInsideRegion(pin, visibleRegionRef.current)) {
-      mapRef.current.animateCamera({ center: convertToCoordinate(pin) })
-    }
+    if (!pin || isInsideRegion(pin, visibleRegionRef.current)) return
+    const camera = { center: convertToCoordinate(pin) }
+    if (isMotionReduced) mapRef.current.setCamera(camera)
+    else mapRef.current.animateCamera(camera)
   })
   useEffect(() => {
     if (isReady) revealPin()

@@ -1,5 +1,4 @@
-import { useEffect } from 'react'
-import { useServices } from '../../hooks/useServices'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Button } from '../ui/Button'
 import { ButtonRow } from '../ui/ButtonRow'
 import { Dialog } from '../ui/Dialog'
@@ -12,11 +11,7 @@ const ignoreClose = () => {}
  * Without `onClose`, the step cannot be left.
  */
 export function StepDialog({ title, closeTitle, action, onClose, ...props }) {
-  const { accessibility } = useServices()
-
-  useEffect(() => {
-    accessibility.announce(title)
-  }, [accessibility, title])
+  useAnnouncement(title)
 
   const actions = onClose && (
     <ButtonRow>

@@ -23,6 +23,7 @@ export function NextCrescent({ lunation, planDate, onSelect }) {
     <Panel style={PANEL_STYLE}>
       <Row
         leading={<CategoryBadge category={category} />}
+        aria-valuetext={t('evening.category', { category })}
         label={t('plan.nextCrescent', { crescentName: formatCrescentName(lunation, formatters) })}
         hint={t('plan.nextCrescentIn', {
           date: formatDate(date, { hasYear: !isSameYear(date, planDate) }),

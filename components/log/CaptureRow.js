@@ -27,6 +27,7 @@ export function CaptureRow({ capture, labelKey, note, action, onPress }) {
     <View className='flex-row items-center py-2'>
       <Touchable
         aria-label={t(labelKey, { dateTime })}
+        accessibilityHint={[placeName, note].filter(Boolean).join(t('format.listSeparator'))}
         pressedScale={0.99}
         style={{ flex: 1 }}
         className='flex-row items-center gap-3'

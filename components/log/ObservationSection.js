@@ -57,6 +57,7 @@ export function ObservationSection({ form: { draft, place, errors, updateDraft }
         />
         {conflict && (
           <Notice
+            isAnnounced
             message={t('log.conflictWarning', {
               conflict: describeSightingConflict(conflict, place.timeZone, formatters),
             })}

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useWindowDimensions, View } from 'react-native'
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { describeMoonImage } from '../../localization/moonText'
 import { addDays, isSupportedDate } from '../../utils/dates'
@@ -14,12 +16,14 @@ const MAX_HEIGHT_FRACTION = 0.3
 /** The Moon's image over its illumination, phase and age, between buttons that step the `date`. */
 export function PhaseSummary({ place, date, moonState, onDateChange }) {
   const formatters = useFormatters()
-  const { t, formatIllumination, formatAge } = formatters
+  const { t, formatIllumination, formatAge, formatDate } = formatters
   const { width, height } = useWindowDimensions()
   const size = Math.round(Math.min(MAX_WIDTH_FRACTION * width, MAX_HEIGHT_FRACTION * height))
   const illumination = formatIllumination(moonState.illumPct)
   const previousDate = addDays(date, -1)
   const nextDate = addDays(date, 1)
+  const phase = t(`moon.phases.${moonState.phaseName}`)
+  useChangeAnnouncement([formatDate(date, { isLong: true }), phase].join('. '), useIsFocused())
 
   return (
     <View className='items-center'>
@@ -52,7 +56,7 @@ export function PhaseSummary({ place, date, moonState, onDateChange }) {
       </View>
       <AppText color={colors.textSecondary} className='text-center'>
         {t('moon.phaseAndAge', {
-          phase: t(`moon.phases.${moonState.phaseName}`),
+          phase,
           age: formatAge(moonState.ageHours),
         })}
       </AppText>

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
 import { formatPreciseCoordinates, formatTimeZone } from '../../localization/placeText'
@@ -9,8 +10,9 @@ import { Row } from '../ui/Row'
 import { Section } from '../ui/Section'
 
 function CardHeading({ icon, title, subtitle }) {
+  useChangeAnnouncement([title, subtitle].join('. '))
   return (
-    <View accessible aria-live='polite' className='flex-row items-center gap-3 px-4 py-3'>
+    <View accessible className='flex-row items-center gap-3 px-4 py-3'>
       <Icon name={icon} size={22} color={colors.accentText} />
       <View className='flex-1'>
         <AppText variant='heading'>{title}</AppText>

@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native'
 import { Pressable, View } from 'react-native'
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
-import { listEveningStats } from '../../localization/eveningText'
+import { describeEvening, listEveningStats } from '../../localization/eveningText'
 import { listEveningEvents } from '../../utils/eveningEvents'
 import { EveningTimeline } from '../evening/EveningTimeline'
 import { EveningVerdict } from '../evening/EveningVerdict'
@@ -36,11 +38,13 @@ function CardHeader({ place, evening, crescentName, onOpenDetails }) {
   return (
     <View className='gap-2'>
       <View className='flex-row items-center justify-between'>
-        <CategoryBadge
-          category={evening.category}
-          size={44}
-          noneIcon={NO_CATEGORY_ICONS[evening.visibilityStatus] ?? 'moon-outline'}
-        />
+        <View accessible>
+          <CategoryBadge
+            category={evening.category}
+            size={44}
+            noneIcon={NO_CATEGORY_ICONS[evening.visibilityStatus] ?? 'moon-outline'}
+          />
+        </View>
         {!isStacked && text}
         <IconButton
           variant='plain'
@@ -60,6 +64,9 @@ function CardHeader({ place, evening, crescentName, onOpenDetails }) {
 export function VisibilityCard({ place, evening, crescentName, onOpenDetails }) {
   const formatters = useFormatters()
   const events = listEveningEvents(evening)
+  const date = formatters.formatDate(evening.date, { isLong: true })
+  const { headline } = describeEvening(place, evening, formatters)
+  useChangeAnnouncement([date, headline].join('. '), useIsFocused())
 
   // The whole card takes a tap, while a screen reader reads its parts and finds the chevron.
   return (

@@ -16,5 +16,5 @@ export function DuplicateNotice({ reminderId, place, date }) {
 
   if (fireAt === undefined) return null
   const time = formatEveningTime(fireAt, place.timeZone, date)
-  return <Notice tone='info' message={t('reminders.duplicate', { time })} />
+  return <Notice isAnnounced tone='info' message={t('reminders.duplicate', { time })} />
 }

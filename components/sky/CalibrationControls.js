@@ -21,7 +21,7 @@ export function CalibrationControls({
   onCalibrate,
 }) {
   const { t, formatDegrees } = useFormatters()
-  const { clock, accessibility } = useServices()
+  const { clock } = useServices()
   const targets = listCalibrationTargets(place, useNow())
   const [refusal, setRefusal] = useState(null)
 
@@ -37,7 +37,6 @@ export function CalibrationControls({
       limit: formatDegrees(TUNING_RANGES[field].max),
     })
     setRefusal(message)
-    accessibility.announce(message)
   }
 
   function renderContent() {

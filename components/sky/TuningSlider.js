@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { TUNING_RANGES } from '../../store/forms/tuningForm'
 import { colors } from '../theme'
@@ -22,6 +23,7 @@ export function TuningSlider({ field, valueDeg, onChange }) {
   const stepCount = (max - min) / step
   const stepIndex = Math.round((valueDeg - min) / step)
   const selectStep = (index) => onChange(min + Math.round(index) * step)
+  useChangeAnnouncement(valueText)
 
   return (
     <View>

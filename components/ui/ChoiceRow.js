@@ -10,6 +10,7 @@ export function ChoiceRow({ label, hint, isSelected, onPress }) {
     <Touchable
       role='radio'
       aria-label={label}
+      accessibilityHint={hint}
       aria-checked={isSelected}
       pressedScale={0.99}
       className='min-h-12 flex-row items-center gap-3 py-2'

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { applyOpacity, colors } from '../theme'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
@@ -11,9 +12,20 @@ export const TONES = {
   error: { color: colors.danger, icon: 'alert-circle-outline' },
 }
 
-/** A tinted message that does not block, with an optional action. */
-export function Notice({ message, tone = 'warning', icon, actionTitle, onAction }) {
+/**
+ * A tinted message that does not block, with an optional action. `isAnnounced` is for one that
+ * appears in response to the user's input.
+ */
+export function Notice({
+  message,
+  tone = 'warning',
+  icon,
+  isAnnounced = tone === 'error' || tone === 'success',
+  actionTitle,
+  onAction,
+}) {
   const { color, icon: toneIcon } = TONES[tone]
+  useAnnouncement(isAnnounced ? message : null)
   return (
     <View
       className='rounded-button border px-3'

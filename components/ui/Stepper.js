@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 
 /** Steps an integer `value` from `min` to `max`. `valueText` is the value as the user reads it. */
 export function Stepper({ label, value, valueText, min, max, onChange }) {
   const { t } = useTranslation()
+  useChangeAnnouncement(valueText)
   return (
     <View className='flex-row items-center'>
       <IconButton
@@ -14,7 +16,7 @@ export function Stepper({ label, value, valueText, min, max, onChange }) {
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText weight='semibold' isTabular aria-live='polite' className='min-w-10 px-1 text-center'>
+      <AppText weight='semibold' isTabular className='min-w-10 px-1 text-center'>
         {valueText}
       </AppText>
       <IconButton

@@ -10,7 +10,8 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled = false }) 
         {hint ? <AppText variant='hint'>{hint}</AppText> : null}
       </View>
       <Switch
-        aria-label={label}
+        // Switch, unlike View and Text, does not translate aria-label for the phone.
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -1,14 +1,15 @@
-import { useEffect } from 'react'
 import { View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
-import { useServices } from '../../hooks/useServices'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { TONES } from './Notice'
 
 const MIN_DURATION_MS = 3000
 const READING_TIME_PER_CHARACTER_MS = 60
+const INSTANT_ANIMATION = { type: 'timing', duration: 0 }
 
 /** `tone` is 'info', 'success', 'warning' or 'error'. */
 export function showToast(message, tone = 'info') {
@@ -20,11 +21,7 @@ export function showToast(message, tone = 'info') {
 }
 
 function ToastMessage({ message, tone, isVisible }) {
-  const { accessibility } = useServices()
-
-  useEffect(() => {
-    if (isVisible) accessibility.announce(message)
-  }, [accessibility, isVisible, message])
+  useAnnouncement(isVisible ? message : null)
 
   return (
     <View
@@ -46,5 +43,12 @@ const toastConfig = {
 /** Shows the toasts. A modal hides the one at the root, so a sheet mounts its own. */
 export function ToastHost() {
   const insets = useSafeAreaInsets()
-  return <Toast config={toastConfig} topOffset={insets.top + 8} />
+  const isMotionReduced = useReducedMotion()
+  return (
+    <Toast
+      config={toastConfig}
+      animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
+      topOffset={insets.top + 8}
+    />
+  )
 }

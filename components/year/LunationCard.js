@@ -28,6 +28,7 @@ export function LunationCard({ lunation, timeZone, heading, onSelect }) {
       />
       {hasEasierEvening && (
         <Row
+          aria-valuetext={t('evening.category', { category: firstEasyEvening.category })}
           leading={
             <View className='w-9 items-center'>
               <CategoryBadge category={firstEasyEvening.category} />
