@@ -8,6 +8,7 @@ const MAX_AGE_IN_HOURS = 72
 export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit }) {
   const decimalSeparator = t('format.decimalSeparator')
   const groupSeparator = t('format.groupSeparator')
+  const { north, south, east, west } = t('format.hemispheres', { returnObjects: true })
   const compassPoints = t('format.compassPoints', { returnObjects: true })
   const compassPointNames = t('format.compassPointNames', { returnObjects: true })
 
@@ -68,8 +69,8 @@ export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit 
   /** '21.42° N, 39.83° E' */
   function formatCoordinates({ lat, lon }, fractionDigits = 2) {
     return [
-      `${formatDegrees(Math.abs(lat), fractionDigits)}\u00a0${formatCompassPoint(lat < 0 ? 180 : 0)}`,
-      `${formatDegrees(Math.abs(lon), fractionDigits)}\u00a0${formatCompassPoint(lon < 0 ? 270 : 90)}`,
+      `${formatDegrees(Math.abs(lat), fractionDigits)}\u00a0${lat < 0 ? south : north}`,
+      `${formatDegrees(Math.abs(lon), fractionDigits)}\u00a0${lon < 0 ? west : east}`,
     ].join(t('format.listSeparator'))
   }
 

@@ -52,6 +52,7 @@ export default {
     'ذو الحجة',
   ],
   // Whole words, because north and east have the same initial.
+  hemispheres: { north: 'شمال', south: 'جنوب', east: 'شرق', west: 'غرب' },
   compassPoints: ['شمال', 'شمال شرق', 'شرق', 'جنوب شرق', 'جنوب', 'جنوب غرب', 'غرب', 'شمال غرب'],
   compassPointNames: [
     'الشمال',

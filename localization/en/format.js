@@ -45,6 +45,7 @@ export default {
     'Dhu al-Qaʿdah',
     'Dhu al-Hijjah',
   ],
+  hemispheres: { north: 'N', south: 'S', east: 'E', west: 'W' },
   compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
   compassPointNames: [
     'north',

@@ -58,6 +58,7 @@ export default {
     'Dhou al-Qiʿda',
     'Dhou al-Hijja',
   ],
+  hemispheres: { north: 'N', south: 'S', east: 'E', west: 'O' },
   compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SO', 'O', 'NO'],
   compassPointNames: [
     'nord',

@@ -45,6 +45,7 @@ export default {
     'Zulkaidah',
     'Zulhijah',
   ],
+  hemispheres: { north: 'LU', south: 'LS', east: 'BT', west: 'BB' },
   compassPoints: ['U', 'TL', 'T', 'TG', 'S', 'BD', 'B', 'BL'],
   compassPointNames: [
     'utara',
