@@ -1,12 +1,13 @@
-import { useCallback, useSyncExternalStore } from 'react'
+import { useCallback } from 'react'
 import { MINUTE_MS } from '../utils/dates'
 import { getLocalDate } from '../utils/localTime'
 import { useServices } from './useServices'
+import { useSyncWhileFocused } from './useSyncWhileFocused'
 
 const POLL_INTERVAL_MS = 1000
 
-/** The clock, rounded down to `resolutionMs`. The caller renders again when that value changes. */
-export function useNow(resolutionMs = MINUTE_MS) {
+/** `convertTime(nowMs)`. The caller renders again when that value changes while it is focused. */
+function useClockValue(convertTime) {
   const { clock, lifecycle } = useServices()
 
   const subscribe = useCallback(
@@ -21,12 +22,14 @@ export function useNow(resolutionMs = MINUTE_MS) {
     [lifecycle]
   )
 
-  return useSyncExternalStore(
-    subscribe,
-    () => Math.floor(clock.now() / resolutionMs) * resolutionMs
-  )
+  return useSyncWhileFocused(subscribe, () => convertTime(clock.now()))
+}
+
+/** The clock, rounded down to `resolutionMs`. */
+export function useNow(resolutionMs = MINUTE_MS) {
+  return useClockValue((nowMs) => Math.floor(nowMs / resolutionMs) * resolutionMs)
 }
 
 export function useToday(timeZone) {
-  return getLocalDate(useNow(), timeZone)
+  return useClockValue((nowMs) => getLocalDate(nowMs, timeZone))
 }

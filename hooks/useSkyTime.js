@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native'
 import { computeEvening, getViewingTime } from '../utils/evening'
 import { getEveningDate } from '../utils/localTime'
 import { computeSkyTimeRange } from '../utils/skyTimeRange'
-import { useSetting } from './useAppStore'
 import { useNow } from './useNow'
 
 /** The Moon moves 0.06° in this time. */
@@ -24,8 +23,7 @@ function useTabPressCount() {
  * The instant that Sky shows: the clock (`isLive`) or a preview within `range`, which spans
  * `planEvening`. `evening` is the one that `timeMs` belongs to.
  */
-export function useSkyTime(place, alignRequestId) {
-  const planDate = useSetting('planDate')
+export function useSkyTime(place, planDate, alignRequestId) {
   const nowMs = useNow(CLOCK_RESOLUTION_MS)
   const planEvening = useMemo(() => computeEvening(place, planDate), [place, planDate])
   const range = useMemo(

@@ -7,7 +7,8 @@ import { AppText } from '../components/ui/AppText'
 import { Button } from '../components/ui/Button'
 import { FadeIn } from '../components/ui/FadeIn'
 import { TabHeader } from '../components/ui/TabHeader'
-import { useActivePlace, useAppStore, useSetting } from '../hooks/useAppStore'
+import { useAppStore } from '../hooks/useAppStore'
+import { useFocusedPlan } from '../hooks/useFocusedPlan'
 import { useFormatters } from '../hooks/useFormatters'
 import { useMoonDay } from '../hooks/useMoonDay'
 import { useToday } from '../hooks/useNow'
@@ -16,8 +17,7 @@ import { isSameYear } from '../utils/dates'
 export function MoonScreen({ navigation }) {
   const { t, formatDate, formatHijriDate, formatTime, formatUtcOffset } = useFormatters()
   const insets = useSafeAreaInsets()
-  const place = useActivePlace()
-  const planDate = useSetting('planDate')
+  const { place, planDate } = useFocusedPlan()
   const setPlanDate = useAppStore((state) => state.setPlanDate)
   const today = useToday(place.timeZone)
   const { moonDay, moonState, timeSource } = useMoonDay(place, planDate)

@@ -13,7 +13,7 @@ import { TimeToolbar } from '../components/sky/TimeToolbar'
 import { TuningSheet } from '../components/sky/TuningSheet'
 import { useSkyCamera } from '../components/sky/useSkyCamera'
 import { useSkyViewport } from '../components/sky/useSkyViewport'
-import { useActivePlace } from '../hooks/useAppStore'
+import { useFocusedPlan } from '../hooks/useFocusedPlan'
 import { useIsForeground } from '../hooks/useIsForeground'
 import { useKeepAwake } from '../hooks/useKeepAwake'
 import { useSensorPose } from '../hooks/useSensorPose'
@@ -24,12 +24,12 @@ import { useTuningEditor } from '../hooks/useTuningEditor'
 
 export function SkyScreen({ navigation, route }) {
   const { clock } = useServices()
-  const place = useActivePlace()
+  const { place, planDate } = useFocusedPlan()
   const isFocused = useIsFocused()
   const isActive = useIsForeground() && isFocused
   const [isTuning, setIsTuning] = useState(false)
 
-  const skyTime = useSkyTime(place, route.params?.alignRequestId)
+  const skyTime = useSkyTime(place, planDate, route.params?.alignRequestId)
   const { scene, declinationDeg, hasSunWarning } = useSkyScene(place, skyTime)
   const { poseStore, isMotionUnavailable } = useSensorPose(isActive, declinationDeg)
   const tuningEditor = useTuningEditor()
