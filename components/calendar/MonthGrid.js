@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react'
+import { createContext, memo, useContext } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Calendar } from 'react-native-calendars'
 import { useServices } from '../../hooks/useServices'
@@ -30,7 +30,7 @@ function ProxyDay({ date: proxyDate }) {
 }
 
 /** The `days` of a month of either calendar, in weeks that start on the device's first weekday. */
-export function MonthGrid({ calendarId, days, today, planDate, onSelect }) {
+export const MonthGrid = memo(function MonthGrid({ calendarId, days, today, planDate, onSelect }) {
   const { locale } = useServices()
   const contentWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN
   const proxyDate = findProxyMonth(getWeekday(days[0].date), days.length)
@@ -53,4 +53,4 @@ export function MonthGrid({ calendarId, days, today, planDate, onSelect }) {
       />
     </GridContext>
   )
-}
+})

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { useShallow } from 'zustand/react/shallow'
 import { useAppStore, useSetting, useStoreApi } from '../../hooks/useAppStore'
@@ -31,7 +31,8 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
   const { t, formatCoordinates } = useFormatters()
   const { deleteLogsAtPlace, deletePlace, reassignLogs } = useStoreApi().getState()
   const nowMs = useNow()
-  const logCount = useAppStore((state) => selectLogsAtPlace(state, place.id).length)
+  const logs = useAppStore((state) => state.logs)
+  const logCount = useMemo(() => selectLogsAtPlace({ logs }, place.id).length, [logs, place.id])
   const reminderCount = useAppStore(
     (state) => selectPendingRemindersAtPlace(state, place.id, nowMs).length
   )
