@@ -55,14 +55,12 @@ export function describeCalendarDay(calendarId, day, { isToday, isPlanDate }, fo
     formatDate(date, { isLong: true, hasYear: true }),
     formatHijriDate(date, { hasYear: true }),
   ]
-  return [
+  return formatters.formatList([
     ...(calendarId === 'islamic' ? dates.reverse() : dates),
     isToday && t('common.today'),
     isPlanDate && t('calendar.planDate'),
     isFirstCrescent && t('calendar.firstCrescent'),
     evening ? describeCategory(evening.category, formatters) : t('calendar.unsupportedDate'),
     evening && t('moon.illuminationLabel', { illumination: formatIllumination(evening.illumPct) }),
-  ]
-    .filter(Boolean)
-    .join(t('format.listSeparator'))
+  ])
 }

@@ -93,3 +93,8 @@ export function describePlacePosition(place, timeMs, formatters) {
 export function describeNearbyVenus(venus, { t, formatAngle }) {
   return t('evening.venusNearby', { separation: formatAngle(venus.moonSeparationDeg) })
 }
+
+/** 'Category B', or 'No category'. */
+export function formatCategory(category, { t }) {
+  return category === 'none' ? t('evening.noCategory') : t('evening.category', { category })
+}

@@ -37,6 +37,8 @@ export function createFormatters(i18n, settings) {
     keepOrder,
     isolateUserText: isRtl ? isolateFirstStrong : returnUnchanged,
     use24h: settings.use24h,
+    /** Joins the truthy `items` with the language's comma. */
+    formatList: (items) => items.filter(Boolean).join(t('format.listSeparator')),
     ...createNumberFormatters(context),
     ...createDateFormatters(context),
     ...createPlaceNameFormatters(i18n, settings),

@@ -16,12 +16,12 @@ export function listLegendEntries({ t }) {
 }
 
 /** What a screen reader says for the map of `mapDate`. `bands` may be null. */
-export function describeBands(bands, mapDate, { t, formatDate }) {
+export function describeBands(bands, mapDate, { t, formatDate, formatList }) {
   const date = formatDate(mapDate, { isLong: true })
   const categories = [...new Set(bands?.letters.map(({ category }) => category))].sort()
   return categories.length === 0
     ? t('map.emptyPicture', { date })
-    : t('map.picture', { date, categories: categories.join(t('format.listSeparator')) })
+    : t('map.picture', { date, categories: formatList(categories) })
 }
 
 /** The verdict at a `point` of the map, and lines with its times in the point's own zone. */

@@ -55,7 +55,7 @@ export function describeFeedback(aim, isMoonUp, formatters) {
   const { title, steps } =
     aim === null ? { title: t('sky.feedback.waiting'), steps: [] } : describeAim(aim, formatters)
   const note = isMoonUp ? '' : t('sky.feedback.belowHorizon')
-  const sentence = [title, ...steps, note].filter(Boolean).join(t('format.listSeparator'))
+  const sentence = formatters.formatList([title, ...steps, note])
   return { title, detail: steps.join(' · '), note, sentence }
 }
 

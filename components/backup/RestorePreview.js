@@ -4,14 +4,15 @@ import { ItemList, LISTED_COLLECTIONS } from './ItemList'
 
 /** `preview` is the result of `previewRestore`. */
 export function RestorePreview({ preview }) {
-  const { t, formatNumber } = useFormatters()
+  const { t, formatList, formatNumber } = useFormatters()
   const { counts, recoveredImageCount, missingImageCount, hasNewSettings, hasNewTuning } = preview
 
   const formatCount = (key, count) => count > 0 && t(key, { count, value: formatNumber(count) })
   const formatChanges = ({ addedCount, updatedCount }) =>
-    [formatCount('backup.added', addedCount), formatCount('backup.updated', updatedCount)]
-      .filter(Boolean)
-      .join(t('format.listSeparator'))
+    formatList([
+      formatCount('backup.added', addedCount),
+      formatCount('backup.updated', updatedCount),
+    ])
 
   const items = [
     ...LISTED_COLLECTIONS.map((kind) => [kind, formatChanges(counts[kind])]),

@@ -26,7 +26,7 @@ export function TableHeader({ title, columns }) {
  * `{ title, widthClass }`. Large text stacks them. `name` is `leading` as a screen reader says it.
  */
 export function TableRow({ leading, columns, cells, name, color, surfaceColor }) {
-  const { t } = useFormatters()
+  const { t, formatList } = useFormatters()
   const isStacked = useIsNarrow()
   const spokenCells = cells.flatMap(({ value, note }, index) => [
     t('details.namedValue', { name: columns[index].title, value }),
@@ -35,7 +35,7 @@ export function TableRow({ leading, columns, cells, name, color, surfaceColor })
   return (
     <View
       accessible
-      aria-label={[name, ...spokenCells].filter(Boolean).join(t('format.listSeparator'))}
+      aria-label={formatList([name, ...spokenCells])}
       className={`px-4 py-1.5 ${isStacked ? '' : 'flex-row gap-1'}`}
       style={{ backgroundColor: surfaceColor }}
     >

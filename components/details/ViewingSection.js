@@ -34,7 +34,7 @@ function StepRow({ step, columns, timeZone, date }) {
       cells={cells}
       color={color}
       surfaceColor={isBestTime ? BEST_TIME_SURFACE_COLOR : undefined}
-      name={[time, ...notes].join(t('format.listSeparator'))}
+      name={formatters.formatList([time, ...notes])}
       leading={
         <>
           <AppText isTabular weight='semibold' color={color}>

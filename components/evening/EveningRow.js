@@ -14,11 +14,9 @@ const BADGE_SIZE = 36
  * its date to `onSelect`. With a null `evening` the row is not a button.
  */
 export function EveningRow({ title, value, hints, evening, onSelect }) {
-  const { t } = useFormatters()
+  const { t, formatList } = useFormatters()
   const category = evening?.category ?? 'none'
-  const label = [title, value, evening && t('evening.category', { category }), ...hints]
-    .filter(Boolean)
-    .join(t('format.listSeparator'))
+  const label = formatList([title, value, evening && t('evening.category', { category }), ...hints])
   const content = (
     <>
       <CategoryBadge category={category} size={BADGE_SIZE} />

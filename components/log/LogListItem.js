@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { formatCategory } from '../../localization/eveningText'
 import { formatPlaceName } from '../../localization/logText'
 import { splitDate } from '../../utils/dates'
 import { getLocalDate } from '../../utils/localTime'
@@ -31,13 +32,13 @@ function LogCard({ log, place }) {
     result,
     formatClockDateTime(observedAt, place.timeZone, { isLong: true, hasYear: true }),
     placeName,
-    category === 'none' ? t('evening.noCategory') : t('evening.category', { category }),
+    formatCategory(category, formatters),
   ]
   const badge = <CategoryBadge category={category} />
 
   return (
     <Touchable
-      aria-label={spokenParts.join(t('format.listSeparator'))}
+      aria-label={formatters.formatList(spokenParts)}
       pressedScale={0.985}
       className={`flex-row items-center gap-3 p-3 ${PANEL_CLASS}`}
       onPress={() => navigation.navigate('LogEditor', { logId: log.id })}

@@ -15,11 +15,11 @@ import { PlaceChoiceDialog } from './PlaceChoiceDialog'
 
 /** A row that leads with its `value`. The icon stands for `label`, which screen readers say. */
 function FieldRow({ label, value, hint, error, ...props }) {
-  const { t } = useFormatters()
+  const { formatList } = useFormatters()
   return (
     <>
       <Row
-        aria-label={[label, value, hint].filter(Boolean).join(t('format.listSeparator'))}
+        aria-label={formatList([label, value, hint])}
         label={value}
         labelColor={error && colors.danger}
         hint={hint}

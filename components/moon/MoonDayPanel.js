@@ -10,11 +10,11 @@ const CURVE_INSET = 8
 
 /** The day's altitude curve, over its moonrise, transit and moonset in the order that they occur. */
 export function MoonDayPanel({ place, moonDay, moonState }) {
-  const { t, formatTime } = useFormatters()
+  const { t, formatList, formatTime } = useFormatters()
   const curveWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CURVE_INSET)
   const { events, horizonStatus } = moonDay
   const formatTimes = (timesMs) =>
-    timesMs.map((timeMs) => formatTime(timeMs, place.timeZone)).join(t('format.listSeparator'))
+    formatList(timesMs.map((timeMs) => formatTime(timeMs, place.timeZone)))
   const stats = events.map(({ name, timesMs }) => ({
     label: t(`moon.events.${name}`),
     value: timesMs.length === 0 ? t('moon.noEvent') : formatTimes(timesMs),

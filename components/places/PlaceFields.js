@@ -30,7 +30,7 @@ function TimeZoneField({ timeZone, onPress }) {
         {label}
       </AppText>
       <Touchable
-        aria-label={[label, value].join(', ')}
+        aria-label={formatters.formatList([label, value])}
         pressedScale={0.99}
         className='flex-row items-center gap-2 rounded-button border border-control bg-control p-3'
         onPress={onPress}

@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
+import { formatCategory } from '../../localization/eveningText'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { CategoryBadge } from '../ui/CategoryBadge'
@@ -12,7 +13,8 @@ const MIN_WIDTH_WITH_GLYPHS = 380
 
 /** Each of `evenings` is `{ date, category, appearance }`. */
 export function NextEvenings({ evenings, onSelect }) {
-  const { t, formatDate } = useFormatters()
+  const formatters = useFormatters()
+  const { formatDate, formatList } = formatters
   const isStacked = useIsNarrow()
   const hasGlyphs = !useIsNarrow(MIN_WIDTH_WITH_GLYPHS) || isStacked
 
@@ -21,10 +23,10 @@ export function NextEvenings({ evenings, onSelect }) {
       {evenings.map(({ date, category, appearance }) => (
         <Touchable
           key={date}
-          aria-label={[
+          aria-label={formatList([
             formatDate(date, { isLong: true }),
-            category === 'none' ? t('evening.noCategory') : t('evening.category', { category }),
-          ].join(t('format.listSeparator'))}
+            formatCategory(category, formatters),
+          ])}
           style={{ flexGrow: 1, flexShrink: 1 }}
           className={`${PANEL_CLASS} min-h-11 flex-row items-center gap-1.5 px-2 py-1`}
           onPress={() => onSelect(date)}

@@ -1,18 +1,19 @@
-import { useTranslation } from 'react-i18next'
 import { Text, View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
+import { formatCategory } from '../../localization/eveningText'
 import { LATIN_FAMILIES } from '../fonts'
 import { applyOpacity, categoryColors } from '../theme'
 import { Icon } from './Icon'
 
 /** The Yallop letter on its colour, or `noneIcon` for the category 'none'. `size` is in points. */
 export function CategoryBadge({ category, size = 28, noneIcon = 'remove' }) {
-  const { t } = useTranslation()
+  const formatters = useFormatters()
   const color = categoryColors[category]
   const isNone = category === 'none'
   return (
     <View
       role='img'
-      aria-label={isNone ? t('evening.noCategory') : t('evening.category', { category })}
+      aria-label={formatCategory(category, formatters)}
       className='items-center justify-center border'
       style={{
         width: size,

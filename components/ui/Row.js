@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useFormatters } from '../../hooks/useFormatters'
 import { colors } from '../theme'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
@@ -24,6 +25,7 @@ export function Row({
   children,
   ...props
 }) {
+  const { formatList } = useFormatters()
   const content = (
     <>
       {icon ? <Icon name={icon} color={labelColor ?? colors.textSecondary} /> : leading}
@@ -51,7 +53,7 @@ export function Row({
   }
   return (
     <Touchable
-      aria-label={[label, value, hint].filter(Boolean).join(', ')}
+      aria-label={formatList([label, value, hint])}
       pressedScale={0.99}
       className={ROW_CLASS}
       onPress={onPress}
