@@ -6,6 +6,7 @@ import { useIsRtl } from '../../hooks/useIsRtl'
 import { useServices } from '../../hooks/useServices'
 import { describeCapture } from '../../localization/skyText'
 import { computeAim } from '../../utils/alignment'
+import { resolveWithin } from '../../utils/resolveWithin'
 import { layoutCaption } from '../drawing/caption'
 import { useCreateLabel } from '../drawing/useCreateLabel'
 import { drawCompassPlot } from '../sky/drawCompassPlot'
@@ -19,17 +20,11 @@ const PICTURE_TIMEOUT_MS = 8000
 
 /** Resolves to the decoded still, or to null if the camera fails or times out. */
 async function takeStill(camera) {
-  let timeoutId
-  const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(() => resolve(null), PICTURE_TIMEOUT_MS)
-  })
   try {
-    const bytes = await Promise.race([camera.takePicture(), timeout])
+    const bytes = await resolveWithin(camera.takePicture(), PICTURE_TIMEOUT_MS)
     return bytes && decodeStill(bytes)
   } catch {
     return null
-  } finally {
-    clearTimeout(timeoutId)
   }
 }
 

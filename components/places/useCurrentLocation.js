@@ -5,24 +5,11 @@ import { useCreatePinDraft } from '../../hooks/useCreatePinDraft'
 import { useIsForeground } from '../../hooks/useIsForeground'
 import { usePermission } from '../../hooks/usePermission'
 import { useServices } from '../../hooks/useServices'
+import { resolveWithin } from '../../utils/resolveWithin'
 import { resolveTimeZone } from '../../utils/timeZones'
 import { showToast } from '../ui/Toast'
 
 const POSITION_TIMEOUT_MS = 10_000
-
-/** The request cannot be cancelled, so whatever it gives after the timeout is ignored. */
-function requestPosition(location) {
-  return new Promise((resolve) => {
-    const timeoutId = setTimeout(() => resolve({ failure: 'timeout' }), POSITION_TIMEOUT_MS)
-    location
-      .getCurrentPosition()
-      .then(
-        (position) => resolve({ position }),
-        () => resolve({ failure: 'failed' })
-      )
-      .finally(() => clearTimeout(timeoutId))
-  })
-}
 
 /**
  * `locate()` asks for permission and one position, and resolves to `{ draft }` or `{ failure }`:
@@ -55,7 +42,8 @@ export function useCurrentLocation() {
       return { failure: 'unavailable' }
     }
     if ((await requestPermission()) !== 'granted') return { failure: 'denied' }
-    return requestPosition(location)
+    const position = await resolveWithin(location.getCurrentPosition(), POSITION_TIMEOUT_MS)
+    return position ? { position } : { failure: 'timeout' }
   }
 
   async function locate() {
