@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react'
+import { ShareImageButton } from '../components/drawing/ShareImageButton'
 import { AppText } from '../components/ui/AppText'
 import { Button } from '../components/ui/Button'
 import { IconButton } from '../components/ui/IconButton'
@@ -7,7 +8,7 @@ import { BandMap } from '../components/visibilityMap/BandMap'
 import { EveningSelector } from '../components/visibilityMap/EveningSelector'
 import { MapLegend } from '../components/visibilityMap/MapLegend'
 import { PointCard } from '../components/visibilityMap/PointCard'
-import { ShareMapButton } from '../components/visibilityMap/ShareMapButton'
+import { renderMapImage } from '../components/visibilityMap/renderMapImage'
 import { useActivePlace, useSetting } from '../hooks/useAppStore'
 import { useCreatePinDraft } from '../hooks/useCreatePinDraft'
 import { useFormatters } from '../hooks/useFormatters'
@@ -39,7 +40,14 @@ function VisibilityMap({ place, planDate }) {
   return (
     <StackScreen
       title={t('map.title')}
-      action={<ShareMapButton map={{ lunation, mapDate, bands, point }} isDisabled={!isFinal} />}
+      action={
+        <ShareImageButton
+          label={t('map.share')}
+          fileName={`moonrim-map-${mapDate}.jpg`}
+          renderJpeg={(context) => renderMapImage({ lunation, mapDate, bands, point }, context)}
+          isDisabled={!isFinal}
+        />
+      }
     >
       <EveningSelector
         lunation={lunation}
