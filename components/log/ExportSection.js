@@ -20,17 +20,19 @@ export function ExportSection() {
   const logCount = Object.keys(useAppStore((state) => state.logs)).length
   const [isExporting, setIsExporting] = useState(false)
 
-  async function exportLogs() {
+  function buildCsv() {
     const state = store.getState()
-    const fileName = `moonrim-log-${getLocalDate(clock.now(), clock.getTimeZone())}.csv`
     setIsExporting(true)
-    const csv = await buildLogCsv(
+    return buildLogCsv(
       selectLogsNewestFirst(state),
       state.places,
       state.appState.hijriAdjust
-    )
-    setIsExporting(false)
-    await shareNewFile(fileName, 'text/csv', () => csv)
+    ).finally(() => setIsExporting(false))
+  }
+
+  function exportLogs() {
+    const today = getLocalDate(clock.now(), clock.getTimeZone())
+    shareNewFile(`moonrim-log-${today}.csv`, 'text/csv', buildCsv)
   }
 
   return (

@@ -24,10 +24,10 @@ export function useShare() {
   return {
     shareText: (text) => runShare(() => sharing.shareText(text)),
     shareFile: (uri, mimeType) => runShare(() => sharing.shareFile(uri, mimeType)),
-    /** `createContent` returns the bytes or the text of a new file named `fileName`. */
+    /** `createContent` returns, or resolves to, the bytes or the text of the file `fileName`. */
     shareNewFile: (fileName, mimeType, createContent) =>
-      runShare(() =>
-        sharing.shareFile(files.writeTemporaryFile(fileName, createContent()), mimeType)
+      runShare(async () =>
+        sharing.shareFile(files.writeTemporaryFile(fileName, await createContent()), mimeType)
       ),
   }
 }
