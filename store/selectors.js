@@ -19,6 +19,11 @@ export function selectSavedPlaces({ places }) {
     .sort((first, second) => first.name.localeCompare(second.name))
 }
 
+/** The places that a log can move to: the active one, then the saved ones. */
+export function selectAssignablePlaces(state) {
+  return [...new Set([selectActivePlace(state), ...selectSavedPlaces(state)])].filter(Boolean)
+}
+
 export function selectLogsNewestFirst({ logs }) {
   return Object.values(logs).sort(
     (first, second) => second.observedAt - first.observedAt || second.createdAt - first.createdAt

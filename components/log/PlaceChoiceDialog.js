@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { formatPlaceHint, formatPlaceName } from '../../localization/logText'
-import { selectActivePlace, selectSavedPlaces } from '../../store/selectors'
+import { selectAssignablePlaces } from '../../store/selectors'
 import { Button } from '../ui/Button'
 import { ChoiceRow } from '../ui/ChoiceRow'
 import { Dialog } from '../ui/Dialog'
@@ -14,8 +14,7 @@ export function PlaceChoiceDialog({ selectedPlaceId, originalPlaceId, onSelect, 
   const { t } = formatters
   const places = useAppStore(
     useShallow((state) => {
-      const originalPlace = state.places[originalPlaceId]
-      const candidates = [originalPlace, selectActivePlace(state), ...selectSavedPlaces(state)]
+      const candidates = [state.places[originalPlaceId], ...selectAssignablePlaces(state)]
       return [...new Set(candidates.filter(Boolean))]
     })
   )

@@ -5,9 +5,9 @@ import { useAppStore, useSetting, useStoreApi } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
 import {
+  selectAssignablePlaces,
   selectLogsAtPlace,
   selectPendingRemindersAtPlace,
-  selectSavedPlaces,
 } from '../../store/selectors'
 import { AppText } from '../ui/AppText'
 import { Button } from '../ui/Button'
@@ -16,12 +16,6 @@ import { ChoiceRow } from '../ui/ChoiceRow'
 import { Notice } from '../ui/Notice'
 import { showToast } from '../ui/Toast'
 import { DelayedDeleteButton } from './DelayedDeleteButton'
-
-/** The active place and the saved ones, except `placeId`. */
-function selectOtherPlaces(state, placeId) {
-  const places = new Set([state.places[state.appState.activePlaceId], ...selectSavedPlaces(state)])
-  return [...places].filter((place) => place && place.id !== placeId)
-}
 
 /**
  * The `Dialog` props for the present step of deleting `place`. While logs use it, the deletion is
@@ -36,7 +30,9 @@ export function useDeletionStep(place, { onCancel, onDeleted }) {
   const reminderCount = useAppStore(
     (state) => selectPendingRemindersAtPlace(state, place.id, nowMs).length
   )
-  const otherPlaces = useAppStore(useShallow((state) => selectOtherPlaces(state, place.id)))
+  const otherPlaces = useAppStore(
+    useShallow((state) => selectAssignablePlaces(state).filter(({ id }) => id !== place.id))
+  )
   const isActive = useSetting('activePlaceId') === place.id
   const [logChoice, setLogChoice] = useState(null)
   const [logOutcome, setLogOutcome] = useState(null)
