@@ -1,9 +1,8 @@
 import { createTestFormatters } from '../tests/createTestFormatters'
-import { buildPlace, LONDON, MAKKAH, TROMSO } from '../tests/records'
+import { LONDON, MAKKAH, REYKJAVIK, TROMSO } from '../tests/records'
 import { computeEvening } from '../utils/evening'
 import { describeEvening, describeMoonDirection } from './eveningText'
 
-const REYKJAVIK = buildPlace({ lat: 64.15, lon: -21.94, timeZone: 'Atlantic/Reykjavik' })
 const NOT_IN_SKY = 'Moon not in the evening sky'
 const formatters = createTestFormatters()
 

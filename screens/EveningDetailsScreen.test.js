@@ -1,10 +1,9 @@
 // Expected figures are published values, or come from astronomy-engine 2.1.19.
 import { screen } from '@testing-library/react-native'
-import { buildPlace, LONDON, MAKKAH, TROMSO } from '../tests/records'
+import { buildPlace, LONDON, MAKKAH, REYKJAVIK, TROMSO } from '../tests/records'
 import { pressControl, renderApp } from '../tests/renderApp'
 
 const MERAUKE = buildPlace({ name: 'Merauke', lat: -8.5, lon: 140.4, timeZone: 'Asia/Jayapura' })
-const REYKJAVIK = buildPlace({ lat: 64.15, lon: -21.94, timeZone: 'Atlantic/Reykjavik' })
 
 async function openDetails(place, planDate, settings) {
   await renderApp({ places: [place], appState: { planDate, ...settings } })

@@ -1,9 +1,7 @@
 // Expected times and figures are from astronomy-engine 2.1.19.
 import { screen } from '@testing-library/react-native'
-import { buildPlace, CAPE_TOWN, TROMSO } from '../tests/records'
+import { BERLIN, CAPE_TOWN, TROMSO } from '../tests/records'
 import { openTab, pressControl, renderApp, setDeviceState, advanceTime } from '../tests/renderApp'
-
-const BERLIN = buildPlace({ name: 'Berlin', lat: 52.52, lon: 13.405, timeZone: 'Europe/Berlin' })
 
 async function openMoon(options) {
   const services = await renderApp(options)

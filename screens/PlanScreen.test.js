@@ -1,9 +1,7 @@
 import { Skia } from '@shopify/react-native-skia'
 import { act, screen } from '@testing-library/react-native'
-import { buildPlace, CAPE_TOWN, MAKKAH, TROMSO } from '../tests/records'
+import { buildPlace, CAPE_TOWN, MAKKAH, REYKJAVIK, TROMSO } from '../tests/records'
 import { advanceTime, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
-
-const REYKJAVIK = buildPlace({ lat: 64.15, lon: -21.94, timeZone: 'Atlantic/Reykjavik' })
 
 function renderPlan(place, planDate, options) {
   return renderApp({ places: [place], appState: { planDate }, ...options })

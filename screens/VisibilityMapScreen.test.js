@@ -4,10 +4,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Dimensions } from 'react-native'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { computeMapHeight, projectPosition, WORLD_VIEWPORT } from '../components/worldMap/viewport'
-import { buildPlace, LONDON, MAKKAH, TROMSO } from '../tests/records'
+import { APIA, LONDON, MAKKAH, TROMSO } from '../tests/records'
 import { advanceTime, pressControl, renderApp } from '../tests/renderApp'
-
-const APIA = buildPlace({ name: 'Apia', lat: -13.83, lon: -171.76, timeZone: 'Pacific/Apia' })
 
 async function openMap({ place = MAKKAH, planDate = '2027-02-07', device } = {}) {
   const services = await renderApp({ places: [place], appState: { planDate }, device })

@@ -40,6 +40,9 @@ export const CAPE_TOWN = buildCity(
   18.4241,
   'Africa/Johannesburg'
 )
+export const BERLIN = buildCity('berlin', 'Berlin', 52.52, 13.405, 'Europe/Berlin')
+export const APIA = buildCity('apia', 'Apia', -13.83, -171.76, 'Pacific/Apia')
+export const REYKJAVIK = buildCity('reykjavik', 'Reykjavík', 64.15, -21.94, 'Atlantic/Reykjavik')
 export const TROMSO = buildCity('tromso', 'Tromsø', 69.6492, 18.9553, 'Europe/Oslo')
 
 /** Onboarded at Makkah. Without a `lastUsedAt`, a past `planDate` is not moved to today. */

@@ -1,8 +1,7 @@
 // Conjunctions by astronomy-engine 2.1.19: 2027-01-07 20:25 and 2027-02-06 15:57 UTC.
-import { buildPlace, LONDON, MAKKAH, TROMSO } from '../tests/records'
+import { APIA, LONDON, MAKKAH, TROMSO } from '../tests/records'
 import { computeMapEvening, findMapEvenings } from './mapEvenings'
 
-const APIA = buildPlace({ lat: -13.83, lon: -171.76, timeZone: 'Pacific/Apia' })
 const FEBRUARY_DATES = ['2027-02-06', '2027-02-07', '2027-02-08']
 
 describe('findMapEvenings', () => {

@@ -1,9 +1,8 @@
 // Expected instants are from astronomy-engine 2.1.19, unless a test names the US Naval Observatory.
-import { buildPlace, MAKKAH, TROMSO } from '../tests/records'
+import { BERLIN, buildPlace, MAKKAH, TROMSO } from '../tests/records'
 import { HOUR_MS, MINUTE_MS } from './dates'
 import { computeMoonDay, computeMoonState, selectMoonInstant } from './moonDay'
 
-const BERLIN = buildPlace({ lat: 52.52, lon: 13.405, timeZone: 'Europe/Berlin' })
 const CONJUNCTION_MS = Date.parse('2027-02-06T15:56:00Z')
 
 function listEventTimes(place, date, eventName) {

@@ -1,13 +1,12 @@
 import { Body, Equator, Horizon, Observer } from 'astronomy-engine'
 import * as fc from 'fast-check'
-import { buildPlace, CAPE_TOWN, LONDON, MAKKAH } from '../tests/records'
+import { buildPlace, CAPE_TOWN, LONDON, MAKKAH, REYKJAVIK } from '../tests/records'
 import { addDays, MIN_DATE } from './dates'
 import { computeEvening } from './evening'
 import { getLocalTime } from './localTime'
 import { computeViewingSteps } from './viewingSteps'
 
 const KATHMANDU = buildPlace({ lat: 27.7, lon: 85.32, timeZone: 'Asia/Kathmandu' })
-const REYKJAVIK = buildPlace({ lat: 64.15, lon: -21.94, timeZone: 'Atlantic/Reykjavik' })
 
 function computeViewing(place, date) {
   return computeViewingSteps(place, computeEvening(place, date))

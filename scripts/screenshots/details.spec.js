@@ -1,12 +1,5 @@
 import { test } from '../../e2e/appFixture'
-import { buildPlace, CAPE_TOWN, JAKARTA, LONDON, MAKKAH, TROMSO } from '../../tests/records'
-
-const REYKJAVIK = buildPlace({
-  name: 'Reykjavík',
-  lat: 64.15,
-  lon: -21.94,
-  timeZone: 'Atlantic/Reykjavik',
-})
+import { CAPE_TOWN, JAKARTA, LONDON, MAKKAH, REYKJAVIK, TROMSO } from '../../tests/records'
 
 const SCENES = [
   ['crescent', MAKKAH, '2027-02-07'],

@@ -1,7 +1,5 @@
 import { expect, test } from '../../e2e/appFixture'
-import { buildPlace, LONDON, MAKKAH, TROMSO } from '../../tests/records'
-
-const APIA = buildPlace({ name: 'Apia', lat: -13.83, lon: -171.76, timeZone: 'Pacific/Apia' })
+import { APIA, LONDON, MAKKAH, TROMSO } from '../../tests/records'
 
 const SCENES = [
   ['crescent', MAKKAH, '2027-02-07'],

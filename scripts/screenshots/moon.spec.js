@@ -1,8 +1,6 @@
 import { test } from '../../e2e/appFixture'
-import { buildPlace, CAPE_TOWN, LONDON, TROMSO } from '../../tests/records'
+import { BERLIN, CAPE_TOWN, LONDON, TROMSO } from '../../tests/records'
 import { addDays } from '../../utils/dates'
-
-const BERLIN = buildPlace({ name: 'Berlin', lat: 52.52, lon: 13.405, timeZone: 'Europe/Berlin' })
 
 // One date in each phase of the lunation of February 2027.
 const PHASE_DATES = [

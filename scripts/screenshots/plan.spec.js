@@ -1,12 +1,6 @@
 import { test } from '../../e2e/appFixture'
-import { buildPlace, CAPE_TOWN, LONDON, MAKKAH, TROMSO } from '../../tests/records'
+import { buildPlace, CAPE_TOWN, LONDON, MAKKAH, REYKJAVIK, TROMSO } from '../../tests/records'
 
-const REYKJAVIK = buildPlace({
-  name: 'Reykjavík',
-  lat: 64.15,
-  lon: -21.94,
-  timeZone: 'Atlantic/Reykjavik',
-})
 const LONG_NAMED_PLACE = buildPlace({ name: 'King Abdulaziz University Observatory 12' })
 
 const EVENINGS = {
