@@ -1,19 +1,13 @@
-import { createAppStore } from '../store/createAppStore'
+import { loadStore } from '../tests/createTestStore'
 import { createFakeServices } from './fakes'
 import { addSampleData } from './sampleData'
-
-async function loadState(services) {
-  const store = createAppStore(services)
-  await store.getState().load()
-  return store.getState()
-}
 
 test('sample data opens as an onboarded app with logs in the past', async () => {
   const services = createFakeServices()
 
   await addSampleData(services)
 
-  const { appState, logs, unreadableKeys } = await loadState(services)
+  const { appState, logs, unreadableKeys } = (await loadStore(services)).getState()
   const pastLogs = Object.values(logs).filter((log) => log.observedAt < services.clock.now())
   expect([appState.onboarded, pastLogs.length, unreadableKeys]).toEqual([true, 4, []])
 })

@@ -1,17 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { buildTuning, MAKKAH } from '../tests/records'
-import { advanceTime, pressControl, setDeviceState } from '../tests/renderApp'
-import { renderSky } from '../tests/skyActions'
+import { screen } from '@testing-library/react-native'
+import { MAKKAH, readStoredRecords } from '../tests/records'
+import { advanceTime, pressButtonTwice, pressControl, setDeviceState } from '../tests/renderApp'
+import { CAMERA_ON, renderSky } from '../tests/skyActions'
 
-const CAMERA_ON = {
-  device: { permissions: { camera: 'granted' } },
-  tuning: buildTuning({ cameraOn: true }),
-}
 const JPEG_SIGNATURE = [0xff, 0xd8]
 
-async function readStoredCaptures({ storage }) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith('capture:'))
-  return (await storage.multiGet(keys)).map(([, value]) => JSON.parse(value))
+function readStoredCaptures(services) {
+  return readStoredRecords(services, 'captures')
 }
 
 async function renderPreview(options) {
@@ -54,11 +49,8 @@ test('the compass plot can be captured', async () => {
 
 test('a double tap stores one capture', async () => {
   const services = await renderSky(CAMERA_ON)
-  const button = screen.getByRole('button', { name: 'Capture' })
 
-  fireEvent.press(button)
-  fireEvent.press(button)
-  await advanceTime()
+  await pressButtonTwice('Capture')
 
   expect(await readStoredCaptures(services)).toHaveLength(1)
 })

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { openLocationPicker, readStoredRecords, tapOutlineMap } from '../tests/locationPicker'
-import { buildLog, LONDON, MAKKAH } from '../tests/records'
+import { openLocationPicker, tapOutlineMap } from '../tests/locationPicker'
+import { buildLog, LONDON, MAKKAH, readStoredRecords } from '../tests/records'
 import {
   advanceTime,
   enterText,
@@ -13,7 +13,7 @@ const SEARCH_LABEL = 'Search for a city or coordinates'
 const OFFLINE_NOTICE = 'Map unavailable offline'
 
 async function readPlace(services, name) {
-  return (await readStoredRecords(services, 'place:')).find((place) => place.name === name)
+  return (await readStoredRecords(services, 'places')).find((place) => place.name === name)
 }
 
 test('Use is disabled until the first place is chosen', async () => {

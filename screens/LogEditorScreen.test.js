@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import {
   NOW_MS,
   readStoredLogs,
@@ -7,7 +7,7 @@ import {
   selectOption,
 } from '../tests/logEditor'
 import { buildLog, CRESCENT_TIME_MS, LONDON, MAKKAH } from '../tests/records'
-import { advanceTime, enterText, pressControl, setDeviceState } from '../tests/renderApp'
+import { enterText, pressButtonTwice, pressControl, setDeviceState } from '../tests/renderApp'
 
 async function openNewLog(options) {
   const services = await renderLogTab(options)
@@ -57,13 +57,8 @@ describe('a new log', () => {
   test('is stored once after a double tap on Save', async () => {
     const services = await openNewLog()
     await selectOption('Result', 'not_seen')
-    const saveButton = screen.getByRole('button', { name: 'Save' })
 
-    act(() => {
-      fireEvent.press(saveButton)
-      fireEvent.press(saveButton)
-    })
-    await advanceTime()
+    await pressButtonTwice('Save')
 
     expect(await readStoredLogs(services)).toHaveLength(1)
   })

@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { loadStore } from '../tests/createTestStore'
 import { buildReminder, TROMSO } from '../tests/records'
-import { advanceTime, enterText, pressControl, renderApp } from '../tests/renderApp'
+import { enterText, pressButtonTwice, pressControl, renderApp } from '../tests/renderApp'
 
 const NOTE_LABEL = 'Note (optional)'
 const FIRE_AT = Date.parse('2027-02-07T17:44:00+03:00')
@@ -47,13 +47,8 @@ test('offers offsets from 0 to 180 minutes', async () => {
 
 test('a double tap on Save stores one reminder', async () => {
   const services = await openNewReminder()
-  const saveButton = screen.getByRole('button', { name: 'Save' })
 
-  act(() => {
-    fireEvent.press(saveButton)
-    fireEvent.press(saveButton)
-  })
-  await advanceTime()
+  await pressButtonTwice('Save')
 
   expect(await loadReminders(services)).toHaveLength(1)
 })

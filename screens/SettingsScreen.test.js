@@ -1,11 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { pressControl, renderApp, restartApp, setDeviceState } from '../tests/renderApp'
-
-async function renderSettings(options) {
-  const services = await renderApp(options)
-  await pressControl('Settings')
-  return services
-}
+import { pressControl, renderSettings, restartApp, setDeviceState } from '../tests/renderApp'
 
 describe('display', () => {
   test('the time format follows the device by default', async () => {

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import * as positions from '../astronomy/positions'
-import { buildTuning, CAPE_TOWN, TROMSO } from '../tests/records'
+import { CAPE_TOWN, TROMSO } from '../tests/records'
 import { advanceTime, openTab, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
-import { aimAtBody, aimPhone, moveSlider, renderSky } from '../tests/skyActions'
+import { aimAtBody, aimPhone, CAMERA_ON, moveSlider, renderSky } from '../tests/skyActions'
 import { computeApparentPosition } from '../tests/skyReference'
 
 const parseTime = (time) => Date.parse(`2027-02-07T${time}+03:00`)
 const SUN_WARNING = /Never point binoculars/
-const CAMERA_ON = {
-  device: { permissions: { camera: 'granted' } },
-  tuning: buildTuning({ cameraOn: true }),
-}
 
 function expectShownTime(mode, text) {
   expect(screen.getByText(mode)).toBeOnTheScreen()

@@ -1,11 +1,9 @@
 // Expected times and categories come from astronomy-engine 2.1.19.
 import { Skia } from '@shopify/react-native-skia'
-import { act, fireEvent, screen } from '@testing-library/react-native'
-import { Dimensions } from 'react-native'
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
-import { computeMapHeight, projectPosition, WORLD_VIEWPORT } from '../components/worldMap/viewport'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { APIA, LONDON, MAKKAH, TROMSO } from '../tests/records'
 import { advanceTime, pressControl, renderApp } from '../tests/renderApp'
+import { tapWorldMap } from '../tests/worldMap'
 
 async function openMap({ place = MAKKAH, planDate = '2027-02-07', device } = {}) {
   const services = await renderApp({ places: [place], appState: { planDate }, device })
@@ -18,16 +16,7 @@ function computeFinalBands() {
   return advanceTime(1)
 }
 
-async function tapMap(position) {
-  const { width } = Dimensions.get('window')
-  const point = projectPosition(
-    { width, height: computeMapHeight(width) },
-    WORLD_VIEWPORT,
-    position
-  )
-  act(() => fireGestureHandler(getByGestureTestId('world-map-tap'), [point]))
-  await advanceTime()
-}
+const tapMap = (position) => tapWorldMap(/categories/, position)
 
 const getPointCard = () => screen.getByTestId('map-point')
 const getSelectedEvening = () => screen.getByRole('radio', { checked: true })

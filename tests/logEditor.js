@@ -1,6 +1,7 @@
 // Steps through the Log and the Log Editor, for tests that render the App.
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
+import { readStoredRecords } from './records'
 import { advanceTime, openTab, pressControl, renderApp } from './renderApp'
 
 /** After the Moon has set at Makkah on the evening of `buildLog`. */
@@ -28,7 +29,6 @@ export async function selectInstant({ dateTimePicker }, name, isoText) {
   await pressControl('Done')
 }
 
-export async function readStoredLogs({ storage }) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith('log:'))
-  return (await storage.multiGet(keys)).map(([, value]) => JSON.parse(value))
+export function readStoredLogs(services) {
+  return readStoredRecords(services, 'logs')
 }

@@ -132,3 +132,9 @@ export async function seedRecords({ storage, files }, records) {
     files.writeCapture(capture.fileUri.replace('captures/', ''), CAPTURE_BYTES)
   }
 }
+
+/** The records of the collection `kind`, such as 'logs', as storage holds them. */
+export async function readStoredRecords({ storage }, kind) {
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(formatKey(kind, '')))
+  return (await storage.multiGet(keys)).map(([, value]) => JSON.parse(value))
+}

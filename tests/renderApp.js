@@ -45,6 +45,23 @@ export async function pressControl(name, role = 'button') {
   await advanceTime()
 }
 
+/** Presses the button `name` twice before React renders, as the fastest double tap does. */
+export async function pressButtonTwice(name) {
+  const button = screen.getByRole('button', { name })
+  act(() => {
+    fireEvent.press(button)
+    fireEvent.press(button)
+  })
+  await advanceTime()
+}
+
+/** Starts the app with the options of `renderApp`, and opens Settings. */
+export async function renderSettings(options) {
+  const services = await renderApp(options)
+  await pressControl('Settings')
+  return services
+}
+
 export function openTab(name) {
   return pressControl(name, 'tab')
 }

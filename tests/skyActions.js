@@ -1,11 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { MAKKAH } from './records'
+import { buildTuning, MAKKAH } from './records'
 import { advanceTime, pressControl, renderApp } from './renderApp'
 import {
   computeApparentPosition,
   MAKKAH_BEST_TIME_MS,
   MAKKAH_DECLINATION_DEG,
 } from './skyReference'
+
+/** Options of `renderSky`. */
+export const CAMERA_ON = {
+  device: { permissions: { camera: 'granted' } },
+  tuning: buildTuning({ cameraOn: true }),
+}
 
 /** Starts the app with the options of `renderApp`, and opens Sky at the best time. */
 export async function renderSky(options) {

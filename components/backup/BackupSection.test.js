@@ -1,20 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { strToU8 } from 'fflate'
 import { buildBackupBytes, editManifest, readBackupBytes } from '../../tests/backups'
-import { buildCapture, buildLog, buildReminder, CAPTURE_BYTES, LONDON } from '../../tests/records'
-import { advanceTime, pressControl, renderApp, setDeviceState } from '../../tests/renderApp'
+import {
+  buildCapture,
+  buildLog,
+  buildReminder,
+  CAPTURE_BYTES,
+  LONDON,
+  readStoredRecords,
+} from '../../tests/records'
+import { advanceTime, pressControl, renderSettings, setDeviceState } from '../../tests/renderApp'
 
 const TASK_DURATION_MS = 100
 
 const capture = buildCapture()
 const log = buildLog({ notes: 'رأيناه', captureIds: [capture.id] })
 const RECORDS = { logs: [log], captures: [capture] }
-
-async function openSettings(options) {
-  const services = await renderApp(options)
-  await pressControl('Settings')
-  return services
-}
 
 async function pressAndFinish(name) {
   await pressControl(name)
@@ -27,19 +28,15 @@ async function chooseFile(services, bytes) {
   await pressAndFinish('Choose file')
 }
 
-async function listLogKeys({ storage }) {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith('log:'))
-}
-
 describe('backing up', () => {
   test('the section states the limits', async () => {
-    await openSettings()
+    await renderSettings()
 
     expect(screen.getByText(/up to 20,000 records and 2 GB/)).toBeOnTheScreen()
   })
 
   test('shares a zip file that holds the records', async () => {
-    const { device } = await openSettings(RECORDS)
+    const { device } = await renderSettings(RECORDS)
 
     await pressAndFinish(/^Back up/)
     await pressControl('Save or share')
@@ -51,7 +48,7 @@ describe('backing up', () => {
   })
 
   test('shows progress and keeps the screen awake while it runs', async () => {
-    const { device } = await openSettings(RECORDS)
+    const { device } = await renderSettings(RECORDS)
 
     fireEvent.press(screen.getByRole('button', { name: /^Back up/ }))
     expect(screen.getByRole('progressbar', { name: 'Preparing your backup' })).toBeOnTheScreen()
@@ -62,7 +59,7 @@ describe('backing up', () => {
   })
 
   test('Cancel stops before any image is read', async () => {
-    const { files } = await openSettings(RECORDS)
+    const { files } = await renderSettings(RECORDS)
     const readFile = jest.spyOn(files, 'readFile')
 
     fireEvent.press(screen.getByRole('button', { name: /^Back up/ }))
@@ -72,7 +69,7 @@ describe('backing up', () => {
   })
 
   test('announces that the file is ready', async () => {
-    const { device } = await openSettings(RECORDS)
+    const { device } = await renderSettings(RECORDS)
 
     await pressAndFinish(/^Back up/)
 
@@ -80,7 +77,7 @@ describe('backing up', () => {
   })
 
   test('says so when the share sheet fails', async () => {
-    await openSettings({ device: { isSharingFailing: true } })
+    await renderSettings({ device: { isSharingFailing: true } })
     await pressAndFinish(/^Back up/)
 
     await pressControl('Save or share')
@@ -89,7 +86,7 @@ describe('backing up', () => {
   })
 
   test('names a full disk as the cause', async () => {
-    const services = await openSettings(RECORDS)
+    const services = await renderSettings(RECORDS)
     await setDeviceState(services, { isFileWriteFailing: true })
 
     await pressAndFinish(/^Back up/)
@@ -100,29 +97,29 @@ describe('backing up', () => {
 
 describe('restoring', () => {
   test('previews what it will add, and changes nothing until it is confirmed', async () => {
-    const services = await openSettings()
+    const services = await renderSettings()
 
     await chooseFile(services, await buildBackupBytes(RECORDS))
 
     expect(screen.getByText(/Made on 7 February 2027/)).toBeOnTheScreen()
     expect(screen.getAllByText('1 new')).toHaveLength(2)
-    expect(await listLogKeys(services)).toEqual([])
+    expect(await readStoredRecords(services, 'logs')).toEqual([])
   })
 
   test('stores the records and the images', async () => {
-    const services = await openSettings({ places: [LONDON] })
+    const services = await renderSettings({ places: [LONDON] })
     await chooseFile(services, await buildBackupBytes(RECORDS))
 
     await pressAndFinish('Restore')
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen()
-    expect(await listLogKeys(services)).toEqual(['log:log-1'])
+    expect(await readStoredRecords(services, 'logs')).toEqual([log])
     expect([...services.files.readFile(capture.fileUri)]).toEqual([...CAPTURE_BYTES])
   })
 
   test('schedules the restored reminders', async () => {
     const reminder = buildReminder()
-    const services = await openSettings({ device: { permissions: { notifications: 'granted' } } })
+    const services = await renderSettings({ device: { permissions: { notifications: 'granted' } } })
     await chooseFile(services, await buildBackupBytes({ reminders: [reminder] }))
 
     await pressAndFinish('Restore')
@@ -132,7 +129,7 @@ describe('restoring', () => {
   })
 
   test('moves the notification of a reminder that the backup updates', async () => {
-    const services = await openSettings({
+    const services = await renderSettings({
       device: { permissions: { notifications: 'granted' } },
       reminders: [buildReminder({ updatedAt: 1 })],
     })
@@ -146,7 +143,7 @@ describe('restoring', () => {
   })
 
   test('says when the phone already has everything', async () => {
-    const services = await openSettings(RECORDS)
+    const services = await renderSettings(RECORDS)
 
     await chooseFile(services, await buildBackupBytes(RECORDS))
 
@@ -154,13 +151,13 @@ describe('restoring', () => {
   })
 
   test('stays on the first step when the picker is cancelled', async () => {
-    await chooseFile(await openSettings(), null)
+    await chooseFile(await renderSettings(), null)
 
     expect(screen.getByRole('button', { name: 'Choose file' })).toBeEnabled()
   })
 
   test("deletes the picker's copy when the dialog closes", async () => {
-    const services = await openSettings()
+    const services = await renderSettings()
     const deleteTemporaryFile = jest.spyOn(services.files, 'deleteTemporaryFile')
     await chooseFile(services, await buildBackupBytes(RECORDS))
     expect(deleteTemporaryFile).not.toHaveBeenCalled()
@@ -176,7 +173,7 @@ describe('restoring', () => {
     ['newer', (bytes) => editManifest(bytes, { format: 2 }), /newer version of Moonrim/],
     ['oversized', (bytes) => editManifest(bytes, { recordCount: 1e5 }), /more than 20,000 records/],
   ])('names the cause for a file that is %s', async (_, editBytes, expectedMessage) => {
-    const services = await openSettings()
+    const services = await renderSettings()
 
     await chooseFile(services, editBytes(await buildBackupBytes(RECORDS)))
 
@@ -185,7 +182,7 @@ describe('restoring', () => {
   })
 
   test('says that it is not finished when storage fails midway', async () => {
-    const services = await openSettings()
+    const services = await renderSettings()
     await chooseFile(services, await buildBackupBytes(RECORDS))
     await setDeviceState(services, { isStorageFailing: true })
 

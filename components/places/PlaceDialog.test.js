@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { Modal } from 'react-native'
-import { openLocationPicker, readStoredRecords, tapOutlineMap } from '../../tests/locationPicker'
-import { buildLog, buildReminder, LONDON, MAKKAH } from '../../tests/records'
+import { openLocationPicker, tapOutlineMap } from '../../tests/locationPicker'
+import { buildLog, buildReminder, LONDON, MAKKAH, readStoredRecords } from '../../tests/records'
 import { advanceTime, enterText, pressControl } from '../../tests/renderApp'
 
 const CAIRO_PIN = { lat: 30.05, lon: 31.25 }
 
 function readPlaces(services) {
-  return readStoredRecords(services, 'place:')
+  return readStoredRecords(services, 'places')
 }
 
 describe('saving and editing', () => {
@@ -131,7 +131,7 @@ describe('deletion', () => {
     await pressControl('Reassign')
     await confirmDeletion()
 
-    expect(await readStoredRecords(services, 'log:')).toMatchObject([{ placeId: MAKKAH.id }])
+    expect(await readStoredRecords(services, 'logs')).toMatchObject([{ placeId: MAKKAH.id }])
     expect(await readPlaces(services)).toEqual([MAKKAH])
   })
 
@@ -143,7 +143,7 @@ describe('deletion', () => {
     await confirmDeletion()
     await confirmDeletion()
 
-    expect(await readStoredRecords(services, 'log:')).toEqual([makkahLog])
+    expect(await readStoredRecords(services, 'logs')).toEqual([makkahLog])
     expect(await readPlaces(services)).toEqual([MAKKAH])
   })
 
@@ -153,7 +153,7 @@ describe('deletion', () => {
     await pressControl('Delete those logs')
     await pressControl('Delete')
 
-    expect(await readStoredRecords(services, 'log:')).toEqual([londonLog])
+    expect(await readStoredRecords(services, 'logs')).toEqual([londonLog])
   })
 
   test('only unsaves the active place', async () => {

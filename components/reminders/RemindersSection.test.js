@@ -1,16 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { buildReminder } from '../../tests/records'
-import { advanceTime, pressControl, renderApp } from '../../tests/renderApp'
+import { advanceTime, pressControl, renderSettings } from '../../tests/renderApp'
 
 const FIRED_REMINDERS = ['2027-01-07', '2027-01-08', '2027-01-09'].map((date) =>
   buildReminder({ id: date, date, fireAt: Date.parse(`${date}T17:25:00+03:00`) })
 )
-
-async function openSettings(options) {
-  const services = await renderApp(options)
-  await pressControl('Settings')
-  return services
-}
 
 async function setMonthlySwitch(isEnabled) {
   fireEvent(screen.getByLabelText('Every new crescent'), 'valueChange', isEnabled)
@@ -22,13 +16,13 @@ function listReminderTimes() {
 }
 
 test('lists the upcoming reminders, then the last two fired ones', async () => {
-  await openSettings({ reminders: [...FIRED_REMINDERS, buildReminder()] })
+  await renderSettings({ reminders: [...FIRED_REMINDERS, buildReminder()] })
 
   expect(listReminderTimes()).toEqual(['Sun 7 Feb, 17:44', 'Sat 9 Jan, 17:25', 'Fri 8 Jan, 17:25'])
 })
 
 test('clears the fired reminders after confirmation', async () => {
-  await openSettings({ reminders: [...FIRED_REMINDERS, buildReminder()] })
+  await renderSettings({ reminders: [...FIRED_REMINDERS, buildReminder()] })
 
   await pressControl('Clear past reminders, 3')
   await pressControl('Delete')
@@ -37,7 +31,7 @@ test('clears the fired reminders after confirmation', async () => {
 })
 
 test('"Every new crescent" asks for permission and schedules 12 notifications', async () => {
-  const { device } = await openSettings()
+  const { device } = await renderSettings()
 
   await setMonthlySwitch(true)
 
@@ -45,7 +39,7 @@ test('"Every new crescent" asks for permission and schedules 12 notifications', 
 })
 
 test('turning "Every new crescent" off cancels its notifications', async () => {
-  const { device } = await openSettings()
+  const { device } = await renderSettings()
   await setMonthlySwitch(true)
 
   await setMonthlySwitch(false)
@@ -54,7 +48,7 @@ test('turning "Every new crescent" off cancels its notifications', async () => {
 })
 
 test('warns while notifications are denied, and leads to the system settings', async () => {
-  const { device } = await openSettings({
+  const { device } = await renderSettings({
     device: { permissions: { notifications: 'denied' } },
     reminders: [buildReminder()],
   })
