@@ -27,7 +27,10 @@ function createNativeProject(platform) {
     testMatch: [`<rootDir>/${NATIVE_DIRECTORIES}/**/*.test.js`],
     testEnvironment: 'node',
     setupFiles: ['<rootDir>/tests/setup/canvasKit.js', 'react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/tests/setup/nativeModules.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/setup/nativeModules.js',
+      '<rootDir>/tests/setup/failOnConsoleOutput.js',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     moduleNameMapper: { '\\.css$': '<rootDir>/tests/setup/emptyModule.js' },
     transformIgnorePatterns,
