@@ -52,9 +52,17 @@ function TimelineBar({ events }) {
   )
 }
 
-function getAlignmentClass(index, eventCount) {
-  if (index === 0) return 'items-start'
-  return index === eventCount - 1 ? 'items-end' : 'items-center'
+// React Native has no 'end' text alignment, and mirrors 'right' in a right-to-left layout.
+const ALIGNMENTS = {
+  start: { cellClass: 'items-start', labelClass: '' },
+  center: { cellClass: 'items-center', labelClass: 'text-center' },
+  end: { cellClass: 'items-end', labelClass: 'text-right' },
+}
+
+function getAlignment(index, eventCount) {
+  if (eventCount === 1) return ALIGNMENTS.center
+  if (index === 0) return ALIGNMENTS.start
+  return index === eventCount - 1 ? ALIGNMENTS.end : ALIGNMENTS.center
 }
 
 /** The `events` of `listEveningEvents` along a bar, or one under another with large text. */
@@ -65,18 +73,19 @@ export function EveningTimeline({ events, date, timeZone }) {
   return (
     <View className='gap-1'>
       {!isStacked && events.length > 1 && <TimelineBar events={events} />}
-      <View className={isStacked ? 'gap-2' : 'flex-row justify-between gap-1'}>
+      <View className={isStacked ? 'gap-2' : 'flex-row'}>
         {events.map(({ name, timeMs }, index) => {
           const dayShift = formatDayShift(timeMs, timeZone, date)
+          const { cellClass, labelClass } = isStacked
+            ? ALIGNMENTS.start
+            : getAlignment(index, events.length)
           return (
-            <View
-              key={name}
-              accessible
-              className={
-                isStacked ? 'items-start' : `shrink ${getAlignmentClass(index, events.length)}`
-              }
-            >
-              <AppText variant='label' color={name === 'bestTime' ? colors.accentText : undefined}>
+            <View key={name} accessible className={isStacked ? cellClass : `flex-1 ${cellClass}`}>
+              <AppText
+                variant='label'
+                color={name === 'bestTime' ? colors.accentText : undefined}
+                className={labelClass}
+              >
                 {t(`evening.${name}`)}
               </AppText>
               <LargeTime timeMs={timeMs} timeZone={timeZone} />

@@ -39,7 +39,7 @@ export default {
   crescent: {
     title: '{{name}}\u00a0: {{date}}',
     hint: 'Premier soir de visibilité · {{place}}',
-    noneTitle: '{{name}}\u00a0: invisible ici',
+    noneTitle: '{{name}}\u00a0: invisible\u00a0ici',
     noneHint:
       '{{place}}\u00a0: après la nouvelle lune du {{date}}, aucun soir de croissant n’atteint A, B ou C.',
   },

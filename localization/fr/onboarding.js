@@ -1,5 +1,5 @@
 export default {
-  tagline: 'Sachez quand et où chercher le nouveau croissant.',
+  tagline: 'Quand et où chercher le nouveau croissant.',
   offline: 'Fonctionne hors ligne. Sans compte.',
   useMyLocation: 'Utiliser ma position',
   pickOnMap: 'Choisir sur la carte',
