@@ -68,8 +68,9 @@ export function describeEvening(place, evening, formatters) {
 }
 
 /** 'Ramadan crescent', for a result of `listLunations`. */
-export function formatCrescentName({ hijriMonth }, { t, formatHijriMonth }) {
-  return t('evening.crescentName', { month: formatHijriMonth(hijriMonth.month) })
+export function formatCrescentName({ hijriMonth }, { t }) {
+  const month = t('format.hijriMonthsGenitive', { returnObjects: true })[hijriMonth.month - 1]
+  return t('evening.crescentName', { month })
 }
 
 /** Lag, age and illumination, each `{ label, value }`. An evening without a moonset has no lag. */

@@ -17,6 +17,21 @@ const MONTHS = [
   'ديسمبر',
 ]
 
+const HIJRI_MONTHS = [
+  'محرم',
+  'صفر',
+  'ربيع الأول',
+  'ربيع الآخر',
+  'جمادى الأولى',
+  'جمادى الآخرة',
+  'رجب',
+  'شعبان',
+  'رمضان',
+  'شوال',
+  'ذو القعدة',
+  'ذو الحجة',
+]
+
 export default {
   decimalSeparator: '.',
   groupSeparator: ',',
@@ -37,22 +52,10 @@ export default {
   weekdaysShort: WEEKDAYS,
   months: MONTHS,
   monthsShort: MONTHS,
-  hijriMonths: [
-    'محرم',
-    'صفر',
-    'ربيع الأول',
-    'ربيع الآخر',
-    'جمادى الأولى',
-    'جمادى الآخرة',
-    'رجب',
-    'شعبان',
-    'رمضان',
-    'شوال',
-    'ذو القعدة',
-    'ذو الحجة',
-  ],
+  hijriMonths: HIJRI_MONTHS,
+  hijriMonthsGenitive: [...HIJRI_MONTHS.slice(0, -2), 'ذي القعدة', 'ذي الحجة'],
   // Whole words, because north and east have the same initial.
-  hemispheres: { north: 'شمال', south: 'جنوب', east: 'شرق', west: 'غرب' },
+  hemispheres: { north: 'شمالًا', south: 'جنوبًا', east: 'شرقًا', west: 'غربًا' },
   compassPoints: ['شمال', 'شمال شرق', 'شرق', 'جنوب شرق', 'جنوب', 'جنوب غرب', 'غرب', 'شمال غرب'],
   compassPointNames: [
     'الشمال',

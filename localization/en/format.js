@@ -1,3 +1,18 @@
+const HIJRI_MONTHS = [
+  'Muharram',
+  'Safar',
+  'Rabiʿ al-Awwal',
+  'Rabiʿ al-Thani',
+  'Jumada al-Ula',
+  'Jumada al-Akhirah',
+  'Rajab',
+  'Shaʿban',
+  'Ramadan',
+  'Shawwal',
+  'Dhu al-Qaʿdah',
+  'Dhu al-Hijjah',
+]
+
 export default {
   decimalSeparator: '.',
   groupSeparator: ',',
@@ -31,20 +46,9 @@ export default {
     'December',
   ],
   monthsShort: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
-  hijriMonths: [
-    'Muharram',
-    'Safar',
-    'Rabiʿ al-Awwal',
-    'Rabiʿ al-Thani',
-    'Jumada al-Ula',
-    'Jumada al-Akhirah',
-    'Rajab',
-    'Shaʿban',
-    'Ramadan',
-    'Shawwal',
-    'Dhu al-Qaʿdah',
-    'Dhu al-Hijjah',
-  ],
+  hijriMonths: HIJRI_MONTHS,
+  // The form in the name of a crescent, which differs in Arabic.
+  hijriMonthsGenitive: HIJRI_MONTHS,
   hemispheres: { north: 'N', south: 'S', east: 'E', west: 'W' },
   compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
   compassPointNames: [

@@ -1,3 +1,18 @@
+const HIJRI_MONTHS = [
+  'Mouharram',
+  'Safar',
+  'Rabiʿ al-Awwal',
+  'Rabiʿ al-Thani',
+  'Joumada al-Oula',
+  'Joumada al-Thania',
+  'Rajab',
+  'Chaabane',
+  'Ramadan',
+  'Chawwal',
+  'Dhou al-Qiʿda',
+  'Dhou al-Hijja',
+]
+
 export default {
   decimalSeparator: ',',
   groupSeparator: '\u00a0',
@@ -44,20 +59,8 @@ export default {
     'nov.',
     'déc.',
   ],
-  hijriMonths: [
-    'Mouharram',
-    'Safar',
-    'Rabiʿ al-Awwal',
-    'Rabiʿ al-Thani',
-    'Joumada al-Oula',
-    'Joumada al-Thania',
-    'Rajab',
-    'Chaabane',
-    'Ramadan',
-    'Chawwal',
-    'Dhou al-Qiʿda',
-    'Dhou al-Hijja',
-  ],
+  hijriMonths: HIJRI_MONTHS,
+  hijriMonthsGenitive: HIJRI_MONTHS,
   hemispheres: { north: 'N', south: 'S', east: 'E', west: 'O' },
   compassPoints: ['N', 'NE', 'E', 'SE', 'S', 'SO', 'O', 'NO'],
   compassPointNames: [

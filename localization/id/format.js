@@ -1,3 +1,18 @@
+const HIJRI_MONTHS = [
+  'Muharam',
+  'Safar',
+  'Rabiulawal',
+  'Rabiulakhir',
+  'Jumadilawal',
+  'Jumadilakhir',
+  'Rajab',
+  'Syakban',
+  'Ramadan',
+  'Syawal',
+  'Zulkaidah',
+  'Zulhijah',
+]
+
 export default {
   decimalSeparator: ',',
   groupSeparator: '.',
@@ -31,20 +46,8 @@ export default {
     'Desember',
   ],
   monthsShort: ['Jan', 'Feb', 'Mar', 'Apr', 'Mei', 'Jun', 'Jul', 'Agu', 'Sep', 'Okt', 'Nov', 'Des'],
-  hijriMonths: [
-    'Muharam',
-    'Safar',
-    'Rabiulawal',
-    'Rabiulakhir',
-    'Jumadilawal',
-    'Jumadilakhir',
-    'Rajab',
-    'Syakban',
-    'Ramadan',
-    'Syawal',
-    'Zulkaidah',
-    'Zulhijah',
-  ],
+  hijriMonths: HIJRI_MONTHS,
+  hijriMonthsGenitive: HIJRI_MONTHS,
   hemispheres: { north: 'LU', south: 'LS', east: 'BT', west: 'BB' },
   compassPoints: ['U', 'TL', 'T', 'TG', 'S', 'BD', 'B', 'BL'],
   compassPointNames: [
