@@ -5,6 +5,7 @@ import { describeMargin, formatCriterionResult } from '../../localization/detail
 import { categoryColors, colors } from '../theme'
 import { AppText } from '../ui/AppText'
 import { Icon } from '../ui/Icon'
+import { LeftToRight } from '../ui/LeftToRight'
 import { Panel } from '../ui/Panel'
 
 const MET_STYLE = { icon: 'checkmark-circle', color: colors.accentText }
@@ -17,11 +18,11 @@ const OPTICS_RESULT_STYLES = {
 /** The margin of each quantity that fills its half of the gauge. */
 const FULL_SCALE_MARGINS = { v: 6, altitudeDeg: 6, elongationDeg: 6, ageHours: 24, lagMin: 45 }
 
-/** A bar that grows from the limit in the middle: forwards when over it, backwards when short. */
+/** A bar that grows from the limit in the middle: right when over it, left when short. */
 function MarginGauge({ quantity, margin }) {
   const width = `${100 * Math.min(1, Math.abs(margin) / FULL_SCALE_MARGINS[quantity])}%`
   return (
-    <View className='h-3 flex-row items-center'>
+    <LeftToRight className='h-3 flex-row items-center'>
       <View className='h-1.5 flex-1 items-end overflow-hidden rounded-s-full bg-control'>
         {margin < 0 && <View className='h-full min-w-0.5 bg-warning' style={{ width }} />}
       </View>
@@ -29,7 +30,7 @@ function MarginGauge({ quantity, margin }) {
       <View className='h-1.5 flex-1 overflow-hidden rounded-e-full bg-control'>
         {margin >= 0 && <View className='h-full min-w-0.5 bg-accent' style={{ width }} />}
       </View>
-    </View>
+    </LeftToRight>
   )
 }
 

@@ -1,6 +1,5 @@
 import { useCallback } from 'react'
 import { useFormatters } from '../../hooks/useFormatters'
-import { useIsRtl } from '../../hooks/useIsRtl'
 import { describeAltitudeCurve } from '../../localization/moonText'
 import { convertLocalTimeToInstant } from '../../utils/localTime'
 import { Drawing } from '../drawing/Drawing'
@@ -14,7 +13,6 @@ const TICK_HOURS = [6, 12, 18]
 export function AltitudeCurve({ place, moonDay, moonState, width }) {
   const formatters = useFormatters()
   const createLabel = useCreateLabel()
-  const isRtl = useIsRtl()
 
   const draw = useCallback(
     (canvas) => {
@@ -24,16 +22,9 @@ export function AltitudeCurve({ place, moonDay, moonState, width }) {
       })
       const { timeMs, altitudeDeg } = moonState
       const marker = { timeMs, altitudeDeg, text: formatters.formatAngle(altitudeDeg, 0) }
-      drawAltitudeCurve(canvas, createLabel, {
-        moonDay,
-        ticks,
-        marker,
-        width,
-        height: HEIGHT,
-        isRtl,
-      })
+      drawAltitudeCurve(canvas, createLabel, { moonDay, ticks, marker, width, height: HEIGHT })
     },
-    [createLabel, formatters, isRtl, moonDay, moonState, place, width]
+    [createLabel, formatters, moonDay, moonState, place, width]
   )
 
   const label = describeAltitudeCurve(place, moonState, formatters)

@@ -1,7 +1,9 @@
 import { useWindowDimensions, View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
+import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { SCREEN_MARGIN } from '../theme'
 import { AppText } from '../ui/AppText'
+import { LeftToRight } from '../ui/LeftToRight'
 import { Panel } from '../ui/Panel'
 import { StatStrip } from '../ui/StatStrip'
 import { AltitudeCurve } from './AltitudeCurve'
@@ -12,6 +14,8 @@ const CURVE_INSET = 8
 export function MoonDayPanel({ place, moonDay, moonState }) {
   const { t, formatList, formatTime } = useFormatters()
   const curveWidth = useWindowDimensions().width - 2 * (SCREEN_MARGIN + CURVE_INSET)
+  // Side by side, the events are in the order of the curve's time axis.
+  const EventsView = useIsNarrow() ? View : LeftToRight
   const { events, horizonStatus } = moonDay
   const formatTimes = (timesMs) =>
     formatList(timesMs.map((timeMs) => formatTime(timeMs, place.timeZone)))
@@ -26,7 +30,9 @@ export function MoonDayPanel({ place, moonDay, moonState }) {
         <AltitudeCurve place={place} moonDay={moonDay} moonState={moonState} width={curveWidth} />
       </View>
       <View className='mx-3 gap-2.5 border-t border-hairline pt-2.5'>
-        <StatStrip stats={stats} />
+        <EventsView>
+          <StatStrip stats={stats} />
+        </EventsView>
         {horizonStatus !== 'crosses_horizon' && (
           <AppText variant='hint' className='text-center'>
             {t(`moon.horizonNotes.${horizonStatus}`)}

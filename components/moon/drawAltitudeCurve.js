@@ -21,8 +21,7 @@ function compressAltitude(altitudeDeg) {
   return altitudeDeg < 0 ? BELOW_HORIZON_SCALE * altitudeDeg : altitudeDeg
 }
 
-/** Time runs in the reading direction, like the figures under the curve. */
-function createScales({ startMs, endMs, track }, { width, height, isRtl }) {
+function createScales({ startMs, endMs, track }, { width, height }) {
   const levels = track.map(({ altitudeDeg }) => compressAltitude(altitudeDeg))
   const minLevel = Math.min(0, ...levels)
   const levelSpan = Math.max(MIN_ALTITUDE_SPAN_DEG, Math.max(0, ...levels) - minLevel)
@@ -30,10 +29,7 @@ function createScales({ startMs, endMs, track }, { width, height, isRtl }) {
   const plotBottom = height - LABEL_HEIGHT - MARKER_RADIUS
   const plotHeight = plotBottom - LABEL_HEIGHT - MARKER_HALO_RADIUS
   return {
-    getX(timeMs) {
-      const fraction = (timeMs - startMs) / (endMs - startMs)
-      return MARKER_HALO_RADIUS + plotWidth * (isRtl ? 1 - fraction : fraction)
-    },
+    getX: (timeMs) => MARKER_HALO_RADIUS + (plotWidth * (timeMs - startMs)) / (endMs - startMs),
     getY: (altitudeDeg) =>
       plotBottom - (plotHeight * (compressAltitude(altitudeDeg) - minLevel)) / levelSpan,
   }

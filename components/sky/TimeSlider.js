@@ -4,9 +4,9 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { getMoonsetAfterSunset, getVisibleBestTime } from '../../utils/evening'
 import { convertSliderValueToTime, convertTimeToSliderValue } from '../../utils/skyTimeRange'
 import { categoryColors, colors } from '../theme'
+import { AppSlider } from '../ui/AppSlider'
 import { AppText } from '../ui/AppText'
-import { LeftToRight } from './LeftToRight'
-import { UnmirroredSlider } from './UnmirroredSlider'
+import { LeftToRight } from '../ui/LeftToRight'
 
 /** About the radius of the thumb, whose centre stops this far from each end. */
 const TRACK_INSET = 10
@@ -58,7 +58,7 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
           end={{ x: 1, y: 0.5 }}
           style={TRACK_STYLE}
         />
-        <UnmirroredSlider
+        <AppSlider
           label={formatters.t('sky.time.slider')}
           valueText={valueText}
           min={0}

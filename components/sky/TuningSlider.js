@@ -3,10 +3,10 @@ import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { useFormatters } from '../../hooks/useFormatters'
 import { TUNING_RANGES } from '../../store/forms/tuningForm'
 import { colors } from '../theme'
+import { AppSlider } from '../ui/AppSlider'
 import { AppText } from '../ui/AppText'
 import { IconButton } from '../ui/IconButton'
-import { LeftToRight } from './LeftToRight'
-import { UnmirroredSlider } from './UnmirroredSlider'
+import { LeftToRight } from '../ui/LeftToRight'
 
 /**
  * One angle of `TUNING_RANGES`. The slider counts steps, which its float32 holds exactly, and the
@@ -44,7 +44,7 @@ export function TuningSlider({ field, valueDeg, onChange }) {
           onPress={() => selectStep(stepIndex - 1)}
         />
         <View className='flex-1'>
-          <UnmirroredSlider
+          <AppSlider
             label={label}
             valueText={valueText}
             min={0}

@@ -1,6 +1,9 @@
 import Slider from '@react-native-community/slider'
-import { Platform, View } from 'react-native'
+import { I18nManager, Platform } from 'react-native'
+import { useServices } from '../../hooks/useServices'
+import { isRtlLanguage, resolveLanguage } from '../../localization/languages'
 import { colors, TOUCH_TARGET_SIZE } from '../theme'
+import { LeftToRight } from './LeftToRight'
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
@@ -18,13 +21,29 @@ function buildVoiceOverProps({ valueText, value, min, max, step, onChange }) {
   }
 }
 
-/** The slider library in the app's theme. `valueText` is the value as a screen reader says it. */
+/**
+ * The native control ignores the direction of its parent: Android's follows I18nManager, and iOS's
+ * the language that the system chose for the app.
+ */
+function useIsNativeControlMirrored() {
+  const { locale } = useServices()
+  return Platform.select({
+    android: I18nManager.isRTL,
+    ios: isRtlLanguage(resolveLanguage(null, locale.getLanguageCodes())),
+  })
+}
+
+/**
+ * The slider library in the app's theme. It grows to the right in every language. `valueText` is
+ * the value as a screen reader says it.
+ */
 export function AppSlider({ label, valueText, value, min, max, step = 1, onChange, ...props }) {
+  const isNativeControlMirrored = useIsNativeControlMirrored()
   const voiceOverProps =
     Platform.OS === 'ios' && buildVoiceOverProps({ valueText, value, min, max, step, onChange })
 
   return (
-    <View {...voiceOverProps}>
+    <LeftToRight {...voiceOverProps}>
       <Slider
         accessibilityLabel={label}
         accessibilityValue={{ text: valueText }}
@@ -33,6 +52,7 @@ export function AppSlider({ label, valueText, value, min, max, step = 1, onChang
         maximumValue={max}
         step={step}
         onValueChange={onChange}
+        inverted={isNativeControlMirrored}
         tapToSeek
         minimumTrackTintColor={colors.accent}
         maximumTrackTintColor={colors.selection}
@@ -40,6 +60,6 @@ export function AppSlider({ label, valueText, value, min, max, step = 1, onChang
         style={{ height: TOUCH_TARGET_SIZE }}
         {...props}
       />
-    </View>
+    </LeftToRight>
   )
 }

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useChangeAnnouncement } from '../../hooks/useAnnouncement'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
+import { LeftToRight } from './LeftToRight'
 
 /** Steps an integer `value` from `min` to `max`. `valueText` is the value as the user reads it. */
 export function Stepper({ label, value, valueText, min, max, onChange }) {
   const { t } = useTranslation()
   useChangeAnnouncement(valueText)
   return (
-    <View className='flex-row items-center'>
+    <LeftToRight className='flex-row items-center'>
       <IconButton
         icon='remove'
         label={t('common.decrease', { name: label })}
@@ -25,6 +25,6 @@ export function Stepper({ label, value, valueText, min, max, onChange }) {
         isDisabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
-    </View>
+    </LeftToRight>
   )
 }

@@ -106,7 +106,7 @@ export default {
         justOver: 'يغرب القمر بُعيد الشمس',
       },
     },
-    limit: '{{value}}، والمطلوب {{limit}}',
+    limit: '{{value}}، والحد\u00a0{{limit}}',
   },
   positions: {
     title: 'الشمس والقمر',
