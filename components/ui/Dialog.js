@@ -1,5 +1,5 @@
-import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, SCREEN_MARGIN } from '../theme'
@@ -36,10 +36,14 @@ export function Dialog({ title, message, actions, isScrollable = true, onClose, 
         style={{ flex: 1, backgroundColor: colors.backdrop }}
       >
         <Pressable
+          testID='dialog-backdrop'
           accessible={false}
           tabIndex={-1}
           className='absolute inset-0'
-          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+          // React Native's own Keyboard does not see into a modal's window on Android.
+          onPress={() =>
+            KeyboardController.isVisible() ? KeyboardController.dismiss() : onClose()
+          }
         />
         <View
           pointerEvents='box-none'
