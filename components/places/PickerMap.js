@@ -18,7 +18,7 @@ export function PickerMap({ place, focusPosition, onPinChange }) {
       <View style={{ minHeight: height }}>
         {/* After a timeout it stays mounted under the outline, since its tiles may still arrive. */}
         {canLoadTiles && (
-          <View aria-hidden={isUnavailable} className='absolute inset-0'>
+          <View aria-hidden={isUnavailable} collapsable={false} className='absolute inset-0'>
             <MapView
               pin={place}
               style={StyleSheet.absoluteFill}

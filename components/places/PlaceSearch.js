@@ -44,7 +44,8 @@ export function PlaceSearch({ query, savedPlaces, onQueryChange, onSelect, child
         onSubmitEditing={selectFirstResult}
       />
       <View className='flex-1'>
-        <View aria-hidden={results !== null} className='flex-1'>
+        {/* A view that is flattened only while it is not hidden would re-attach the native map. */}
+        <View aria-hidden={results !== null} collapsable={false} className='flex-1'>
           {children}
         </View>
         {results && (
