@@ -7,6 +7,7 @@ import { createI18n } from '../localization/i18n'
 import { isRtlLanguage } from '../localization/languages'
 import { buildAppState, buildStorageEntries, MAKKAH } from '../tests/records'
 import { findLayoutFaults } from './findLayoutFaults'
+import { findYogaFaults } from './findYogaFaults'
 
 const DRAWING_DELAY_MS = 700
 const PLAIN_SAFE_AREA = { top: 20, bottom: 0 }
@@ -58,6 +59,7 @@ function createApp({ page, deviceDefaults, outputDirectory }) {
     await page.waitForTimeout(DRAWING_DELAY_MS)
     await page.screenshot({ path: `${outputDirectory}/${name}.png` })
     expect.soft(await page.evaluate(findLayoutFaults, TOUCH_TARGET_SIZE), name).toEqual([])
+    expect.soft(await page.evaluate(findYogaFaults), name).toEqual([])
   }
 
   return {
