@@ -76,7 +76,7 @@ test('a saved capture holds the camera picture and the annotations', async ({ ap
 
   const bytes = await saveCapture({ app, page })
 
-  expect(await countPixels(page, bytes, CAMERA_PICTURE_COLORS.window, WHOLE_IMAGE)).toBeGreaterThan(
+  expect(await countPixels(page, bytes, CAMERA_PICTURE_COLORS.hills, WHOLE_IMAGE)).toBeGreaterThan(
     2000
   )
   expect(await countPixels(page, bytes, colors.accentText, CROSSHAIR_REGION)).toBeGreaterThan(500)

@@ -1,7 +1,9 @@
-/** No part of the app draws in these colours, so a pixel test can tell the picture from overlays. */
+/** No part of the app draws in the colour of `hills`, so a pixel test can identify the picture. */
 export const CAMERA_PICTURE_COLORS = {
-  zenith: '#06323d',
-  horizon: '#2a8c96',
-  skyline: '#2b0a33',
-  window: '#ff3df0',
+  sky: ['#0a1c33', '#16385a', '#38637f', '#8b9591', '#d9a56e', '#e8834a'],
+  cloud: '#4a3f5699',
+  distantHills: '#6b5160',
+  hills: '#452b3d',
+  town: '#0d0b13',
+  window: '#ffcf87',
 }
