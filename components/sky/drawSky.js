@@ -7,6 +7,8 @@ const SUNSET_MARKER_RADIUS = 6
 const PLANET_DOT_RADIUS = 2
 const TRACK_GAP_RADIUS = MOON_RADIUS + 5
 const ARROW_SIZE = 11
+const LABEL_PADDING = 4
+const LABEL_CORNER_RADIUS = 6
 
 /** In focal lengths. */
 const SUN_GLOW_WIDTH = 0.5
@@ -106,6 +108,21 @@ function drawArrow(canvas, { x, y, bearingDeg }, paints) {
   canvas.restore()
 }
 
+/** A real horizon at dusk is as bright as the text, so each label over it has a dark backdrop. */
+function drawLabels(canvas, labelBoxes, { paints, isOverCamera }) {
+  'worklet'
+  for (const { label, x, y, width, height } of labelBoxes) {
+    if (isOverCamera) {
+      const rect = Skia.XYWHRect(x - LABEL_PADDING, y, width + 2 * LABEL_PADDING, height)
+      canvas.drawRRect(
+        Skia.RRectXY(rect, LABEL_CORNER_RADIUS, LABEL_CORNER_RADIUS),
+        paints.labelBackdrop
+      )
+    }
+    drawLabel(canvas, label, x, y)
+  }
+}
+
 /** The ring is the limit of "Aligned". Its ticks give way to the Moon once that is inside. */
 function drawCrosshair(canvas, radius, status, paints) {
   'worklet'
@@ -139,7 +156,7 @@ export function drawSky(canvas, aim, overlay) {
   drawSunAndPlanets(canvas, markers, overlay)
   if (markers.moon) drawMoon(canvas, markers.moon, overlay)
   if (markers.arrow) drawArrow(canvas, markers.arrow, paints)
-  for (const { label, x, y } of layout.labelBoxes) drawLabel(canvas, label, x, y)
+  drawLabels(canvas, layout.labelBoxes, overlay)
   canvas.restore()
   drawCrosshair(canvas, layout.crosshairRadius, aim.status, paints)
   canvas.restore()

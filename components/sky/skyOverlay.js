@@ -11,6 +11,7 @@ import { applyOpacity, colors, SKY_STOP_POSITIONS } from '../theme'
 import { GLOW_OPACITIES, STATUS_COLORS } from './skyTheme'
 
 const SUN_GLOW_OPACITY = 0.22
+const LABEL_BACKDROP_OPACITY = 0.6
 const TRACK_DASH_INTERVALS = [2, 5]
 const CASING_COLOR = 'rgba(0,0,0,0.35)'
 
@@ -46,6 +47,7 @@ export function createSkyPaints() {
     // Dark edges under the light strokes keep them visible against a bright camera image.
     lineCasing: createStrokePaint(CASING_COLOR, 3.5),
     arrowCasing: createStrokePaint(CASING_COLOR, 6),
+    labelBackdrop: createFillPaint(applyOpacity(colors.background, LABEL_BACKDROP_OPACITY)),
     phaseBackdrop: createFillPaint(colors.toolbar),
     crosshair: {
       aligned: createStrokePaint(STATUS_COLORS.aligned, 2.5),
