@@ -36,7 +36,7 @@ test('a full report reads as a message', () => {
     'Witnesses: 3',
     'Notes: Thin haze.',
     '',
-    'Computed by Moonrim for 18:35, not observed',
+    'Values computed by Moonrim for 18:35',
     'Moon’s age: 23.6 h',
     'Moon’s altitude: 4.6°',
     'Moon’s azimuth: 256°',
@@ -72,5 +72,5 @@ test('a report of an impossible sighting says so', () => {
 test('a missing place gives neither coordinates nor computed values', () => {
   const report = buildReport({}, { place: { ...MAKKAH, isMissing: true } })
 
-  expect(report).not.toMatch(/Coordinates|Computed/)
+  expect(report).not.toMatch(/Coordinates|computed/)
 })

@@ -13,7 +13,7 @@ export default {
   hijriDate: 'التاريخ الهجري (تقديري)',
   timeInZone: '{{time}} ({{utcOffset}})',
   witnesses: 'الشهود',
-  computedHeading: 'قيم حسبها Moonrim للساعة {{time}}، وليست مرصودة',
+  computedHeading: 'قيم حسبها Moonrim للساعة {{time}}',
   moonAge: 'عمر القمر',
   moonAltitude: 'ارتفاع القمر',
   moonAzimuth: 'سمت القمر',

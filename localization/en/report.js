@@ -13,7 +13,7 @@ export default {
   hijriDate: 'Islamic date (estimate)',
   timeInZone: '{{time}} ({{utcOffset}})',
   witnesses: 'Witnesses',
-  computedHeading: 'Computed by Moonrim for {{time}}, not observed',
+  computedHeading: 'Values computed by Moonrim for {{time}}',
   moonAge: 'Moon’s age',
   moonAltitude: 'Moon’s altitude',
   moonAzimuth: 'Moon’s azimuth',

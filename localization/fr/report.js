@@ -13,7 +13,7 @@ export default {
   hijriDate: 'Date hégirienne (estimée)',
   timeInZone: '{{time}} ({{utcOffset}})',
   witnesses: 'Témoins',
-  computedHeading: 'Calculé par Moonrim pour {{time}}, non observé',
+  computedHeading: 'Valeurs calculées par Moonrim pour {{time}}',
   moonAge: 'Âge de la Lune',
   moonAltitude: 'Hauteur de la Lune',
   moonAzimuth: 'Azimut de la Lune',

@@ -13,7 +13,7 @@ export default {
   hijriDate: 'Tanggal Hijriah (perkiraan)',
   timeInZone: '{{time}} ({{utcOffset}})',
   witnesses: 'Saksi',
-  computedHeading: 'Hisab Moonrim untuk pukul {{time}}, bukan hasil pengamatan',
+  computedHeading: 'Hisab Moonrim untuk pukul {{time}}',
   moonAge: 'Umur Bulan',
   moonAltitude: 'Tinggi Bulan',
   moonAzimuth: 'Azimut Bulan',
