@@ -68,12 +68,12 @@ function useAlignmentAnnouncements(aim, sentence, isActive) {
  * The `status` and the texts of `describeFeedback`, with their haptic tap and announcements. The
  * caller renders again only when a rounded value changes.
  */
-export function useAlignmentFeedback({ poseStore, tuning, moon, isActive }) {
+export function useAlignmentFeedback({ poseStore, tuning, moon, previewTime, isActive }) {
   const aim = useStore(
     poseStore,
     useShallow(({ pose }) => pose && roundAim(computeAim(pose, tuning, moon)))
   )
-  const feedback = describeFeedback(aim, moon.isUp, useFormatters())
+  const feedback = describeFeedback(aim, { isMoonUp: moon.isUp, previewTime }, useFormatters())
 
   useAlignmentHaptic(aim, isActive)
   useAlignmentAnnouncements(aim, feedback.sentence, isActive)

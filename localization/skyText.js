@@ -26,9 +26,12 @@ export function describeSkyScene({ moon, planets }, formatters) {
   )
 }
 
-function describeAim({ status, rightDeg, upDeg }, { t, formatDegrees }) {
+function describeAim({ status, rightDeg, upDeg }, previewTime, { t, formatDegrees }) {
   if (status === 'aligned') {
-    return { title: t('sky.feedback.aligned'), steps: [t('sky.feedback.onTarget')] }
+    const step = previewTime
+      ? t('sky.feedback.onPreviewTarget', { time: previewTime })
+      : t('sky.feedback.onTarget')
+    return { title: t('sky.feedback.aligned'), steps: [step] }
   }
   const turn = { direction: rightDeg < 0 ? 'left' : 'right', angleDeg: Math.abs(rightDeg) }
   const tilt = { direction: upDeg < 0 ? 'down' : 'up', angleDeg: Math.abs(upDeg) }
@@ -48,12 +51,15 @@ function describeAim({ status, rightDeg, upDeg }, { t, formatDegrees }) {
 
 /**
  * `aim` is `{ status, rightDeg, upDeg }` in whole degrees, or null before the first sensor sample.
+ * `previewTime` is the formatted time of a preview, and null in the live view.
  * `detail` and `note` may be empty, and `sentence` joins all of it for a screen reader.
  */
-export function describeFeedback(aim, isMoonUp, formatters) {
+export function describeFeedback(aim, { isMoonUp, previewTime }, formatters) {
   const { t } = formatters
   const { title, steps } =
-    aim === null ? { title: t('sky.feedback.waiting'), steps: [] } : describeAim(aim, formatters)
+    aim === null
+      ? { title: t('sky.feedback.waiting'), steps: [] }
+      : describeAim(aim, previewTime, formatters)
   const note = isMoonUp ? '' : t('sky.feedback.belowHorizon')
   const sentence = formatters.formatList([title, ...steps, note])
   return { title, detail: steps.join(' · '), note, sentence }

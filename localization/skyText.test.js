@@ -10,12 +10,13 @@ test.each([
   [{ status: 'far', rightDeg: -140, upDeg: 0 }, 'Turn left', '140° left'],
   [{ status: 'far', rightDeg: 3, upDeg: 40 }, 'Tilt up', '3° right · 40° up'],
 ])('the feedback for %j is "%s"', (aim, title, detail) => {
-  expect(describeFeedback(aim, true, formatters)).toMatchObject({ title, detail })
+  expect(describeFeedback(aim, { isMoonUp: true }, formatters)).toMatchObject({ title, detail })
 })
 
 test('the spoken feedback says that the Moon is down', () => {
   expect(
-    describeFeedback({ status: 'close', rightDeg: 0, upDeg: -4 }, false, formatters).sentence
+    describeFeedback({ status: 'close', rightDeg: 0, upDeg: -4 }, { isMoonUp: false }, formatters)
+      .sentence
   ).toBe('Close, 4° down, The Moon is below the horizon')
 })
 

@@ -14,6 +14,7 @@ import { TuningSheet } from '../components/sky/TuningSheet'
 import { useSkyCamera } from '../components/sky/useSkyCamera'
 import { useSkyViewport } from '../components/sky/useSkyViewport'
 import { useFocusedPlan } from '../hooks/useFocusedPlan'
+import { useFormatters } from '../hooks/useFormatters'
 import { useIsForeground } from '../hooks/useIsForeground'
 import { useKeepAwake } from '../hooks/useKeepAwake'
 import { useSensorPose } from '../hooks/useSensorPose'
@@ -25,6 +26,7 @@ import { useTuningEditor } from '../hooks/useTuningEditor'
 export function SkyScreen({ navigation, route }) {
   const { clock } = useServices()
   const { place, planDate } = useFocusedPlan()
+  const { formatTime } = useFormatters()
   const isFocused = useIsFocused()
   const isActive = useIsForeground() && isFocused
   const [isTuning, setIsTuning] = useState(false)
@@ -75,6 +77,7 @@ export function SkyScreen({ navigation, route }) {
             poseStore={poseStore}
             tuning={tuning}
             moon={scene.moon}
+            previewTime={skyTime.isLive ? null : formatTime(skyTime.timeMs, place.timeZone)}
             isActive={isActive}
           />
         )}

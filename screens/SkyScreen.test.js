@@ -54,6 +54,14 @@ describe('time', () => {
     expectShownTime('Live', '17:05')
   })
 
+  test('"Now" on another day than the plan date names the date of the slider', async () => {
+    await renderSky({ appState: { planDate: '2027-02-08' } })
+
+    await pressControl('Now')
+
+    expect(screen.getByText('Mon 8 Feb · Sunset 18:15')).toBeOnTheScreen()
+  })
+
   test('a return from the Log Editor keeps the previewed time', async () => {
     await renderSky()
     await moveSlider('Time shown', 60)
@@ -97,6 +105,23 @@ describe('feedback', () => {
     await aimAtBody(services, 'Moon', offsets)
 
     expect(screen.getByLabelText(sentence)).toBeOnTheScreen()
+  })
+
+  test('"Aligned" in a preview gives the time of that position', async () => {
+    const services = await renderSky()
+
+    await aimAtBody(services, 'Moon')
+
+    expect(screen.getByLabelText('Aligned, Where the Moon is at 18:34')).toBeOnTheScreen()
+  })
+
+  test('"Aligned" in the live view says that the Moon is there', async () => {
+    const services = await renderSky({ device: { nowMs: parseTime('18:34') } })
+    await pressControl('Now')
+
+    await aimAtBody(services, 'Moon')
+
+    expect(screen.getByLabelText('Aligned, The Moon is inside the ring')).toBeOnTheScreen()
   })
 
   test('headings in Cape Town are true, 27° from magnetic', async () => {

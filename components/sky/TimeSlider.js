@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient'
 import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { getMoonsetAfterSunset, getVisibleBestTime } from '../../utils/evening'
+import { getLocalDate } from '../../utils/localTime'
 import { convertSliderValueToTime, convertTimeToSliderValue } from '../../utils/skyTimeRange'
 import { categoryColors, colors } from '../theme'
 import { AppSlider } from '../ui/AppSlider'
@@ -45,6 +46,10 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
   const getFraction = (instantMs) => (instantMs - range.startMs) / (range.endMs - range.startMs)
   const stops = listTrackStops(range, evening)
   const [startLabel, endLabel] = listScaleLabels(range, evening, timeZone, formatters)
+  // The live view can be on another day than the evening that the slider spans.
+  const isOtherDay =
+    (timeMs < range.startMs || timeMs > range.endMs) &&
+    getLocalDate(timeMs, timeZone) !== evening.date
   const maxValue = convertTimeToSliderValue(range, range.endMs)
   const sunsetValue = convertTimeToSliderValue(range, evening.sunset ?? range.startMs)
 
@@ -72,7 +77,7 @@ export function TimeSlider({ range, evening, timeZone, timeMs, valueText, onChan
       <View pointerEvents='none' className='-mt-2 flex-row flex-wrap'>
         <View style={{ flexGrow: sunsetValue }} />
         <AppText variant='hint' color={colors.textSoft} className='max-w-full'>
-          {startLabel}
+          {isOtherDay ? `${formatters.formatDate(evening.date)} · ${startLabel}` : startLabel}
         </AppText>
         <View className='max-w-full items-end ps-3' style={{ flexGrow: maxValue - sunsetValue }}>
           <AppText variant='hint' color={colors.textSoft}>

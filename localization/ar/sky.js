@@ -15,6 +15,7 @@ export default {
     aligned: 'على الهدف',
     close: 'اقتربت',
     onTarget: 'القمر داخل الحلقة',
+    onPreviewTarget: 'موضع القمر عند {{time}}',
     belowHorizon: 'القمر تحت الأفق',
     commands: { left: 'استدر يسارًا', right: 'استدر يمينًا', up: 'وجّه لأعلى', down: 'وجّه لأسفل' },
     steps: {

@@ -16,6 +16,7 @@ export default {
     aligned: 'Dans l’axe',
     close: 'Presque',
     onTarget: 'La Lune est dans le cercle',
+    onPreviewTarget: 'Position de la Lune à {{time}}',
     belowHorizon: 'La Lune est sous l’horizon',
     commands: {
       left: 'Tournez à gauche',

@@ -15,6 +15,7 @@ export default {
     aligned: 'Tepat',
     close: 'Hampir',
     onTarget: 'Bulan ada di dalam lingkaran',
+    onPreviewTarget: 'Posisi Bulan pukul {{time}}',
     belowHorizon: 'Bulan di bawah ufuk',
     commands: {
       left: 'Putar ke kiri',
