@@ -88,7 +88,7 @@ export function LogEditorScreen({ navigation, route: { params = {} } }) {
   return (
     <>
       <StackScreen
-        title={t(params.logId ? 'log.edit' : 'log.new')}
+        title={t(isStored ? 'log.edit' : 'log.new')}
         scrollRef={scrollRef}
         footer={footer}
       >

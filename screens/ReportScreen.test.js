@@ -57,3 +57,14 @@ test('"Save and report" stores a new log and shows its report', async () => {
   expect(screen.getByText(/Result: Not seen/)).toBeOnTheScreen()
   expect(await readStoredLogs(services)).toHaveLength(1)
 })
+
+test('the editor behind the report of a new log is titled as a stored one', async () => {
+  await renderLogTab()
+  await pressControl('New log')
+  await selectOption('Result', 'not_seen')
+  await pressControl('Save and report')
+
+  await pressControl('Back')
+
+  expect(screen.getByText('Edit log')).toBeOnTheScreen()
+})
