@@ -19,7 +19,7 @@ export function NextEvenings({ evenings, onSelect }) {
   const hasGlyphs = !useIsNarrow(MIN_WIDTH_WITH_GLYPHS) || isStacked
 
   return (
-    <View className={isStacked ? 'gap-2' : 'flex-row gap-2'}>
+    <View className={isStacked ? 'gap-2' : 'flex-row gap-1.5'}>
       {evenings.map(({ date, category, appearance }) => (
         <Touchable
           key={date}
@@ -28,14 +28,14 @@ export function NextEvenings({ evenings, onSelect }) {
             formatCategory(category, formatters),
           ])}
           style={{ flexGrow: 1, flexShrink: 1 }}
-          className={`${PANEL_CLASS} min-h-11 flex-row items-center gap-1.5 px-2 py-1`}
+          className={`${PANEL_CLASS} min-h-11 flex-row items-center gap-1 px-2 py-1`}
           onPress={() => onSelect(date)}
         >
           {hasGlyphs && <PhaseGlyph {...appearance} size={18} />}
           <AppText variant='hint' color={colors.text} className='shrink grow'>
             {formatDate(date, { hasMonth: false })}
           </AppText>
-          <CategoryBadge category={category} size={22} />
+          <CategoryBadge category={category} size={20} />
         </Touchable>
       ))}
     </View>

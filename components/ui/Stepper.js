@@ -16,7 +16,7 @@ export function Stepper({ label, value, valueText, min, max, onChange }) {
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText weight='semibold' isTabular className='min-w-10 px-1 text-center'>
+      <AppText weight='semibold' isTabular className='min-w-10 px-2 text-center'>
         {valueText}
       </AppText>
       <IconButton

@@ -11,7 +11,7 @@ export default {
   nextDay: 'Next day',
   chooseDate: 'Choose a date',
   dateButton: 'Choose a date. Now {{date}}, {{hijriDate}}',
-  firstCrescent: '{{crescentName}} · first evening',
+  firstCrescent: '{{crescentName}} · first\u00a0evening',
   nextCrescent: 'Next: {{crescentName}}',
   nextCrescentIn_one: '{{date}} · {{count}} day later',
   nextCrescentIn_other: '{{date}} · {{count}} days later',
