@@ -17,7 +17,7 @@ export default {
   moonrise: 'Lever de\u00a0Lune',
   lag: 'Retard',
   age: 'Âge',
-  illumination: 'Éclairée',
+  illumination: 'Illumination',
   planets: { venus: 'Vénus', mercury: 'Mercure' },
   notInSky: 'Lune absente du ciel du soir',
   headlines: {

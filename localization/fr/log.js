@@ -1,6 +1,6 @@
 export default {
-  new: 'Nouvelle observation',
-  edit: 'Modifier l’observation',
+  new: 'Nouvelle fiche',
+  edit: 'Modifier la fiche',
   timeAndPlace: '{{time}} · {{place}}',
   unknownPlace: 'Lieu inconnu',
   empty: {
@@ -21,8 +21,8 @@ export default {
     optics: 'Instrument',
     skyCondition: 'Ciel',
     notes: 'Notes',
-    firstSeenOpticsAt: 'Aperçu à l’instrument',
-    firstSeenEyeAt: 'Aperçu à l’œil nu',
+    firstSeenOpticsAt: 'Repéré à l’instrument',
+    firstSeenEyeAt: 'Repéré à l’œil nu',
     lastSeenAt: 'Perdu de vue',
     witnessCount: 'Nombre de témoins',
   },
@@ -70,11 +70,11 @@ export default {
     timeWithoutOptic: 'Choisissez l’instrument utilisé ou effacez cette heure.',
     timeWithoutEye:
       'Le résultat n’est pas «\u00a0Vu à l’œil nu\u00a0». Modifiez-le ou effacez cette heure.',
-    lastSeenTooEarly: 'Cette heure précède celle où vous avez aperçu le croissant.',
+    lastSeenTooEarly: 'Cette heure précède celle où vous avez repéré le croissant.',
     witnessCount: 'Saisissez un nombre entier de 0 à {{limit}}.',
   },
   report: 'Rapport',
-  saveAndReport: 'Enregistrer et voir le rapport',
+  saveAndReport: 'Créer le rapport',
   saved: 'Observation enregistrée',
   delete: {
     action: 'Supprimer l’observation',

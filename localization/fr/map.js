@@ -11,7 +11,7 @@ export default {
   stripes: 'Hachures',
   backToPlace: 'Retour\u00a0: {{name}}',
   planEvening: 'Voir le {{date}}',
-  bestTime: 'Heure idéale {{time}} · retard {{lag}}',
+  bestTime: 'Heure idéale {{time}} · retard\u00a0{{lag}}',
   localDate: 'Ici, c’est la soirée du {{date}} (date locale).',
   beyondBands: 'Au-delà des zones, qui s’arrêtent à {{latitude}}.',
   legendHint:

@@ -68,7 +68,7 @@ export default {
     witnessCount: 'Masukkan bilangan bulat dari 0 sampai {{limit}}.',
   },
   report: 'Laporan',
-  saveAndReport: 'Simpan dan laporkan',
+  saveAndReport: 'Buat laporan',
   saved: 'Catatan disimpan',
   delete: {
     action: 'Hapus catatan',

@@ -10,7 +10,7 @@ export default {
   stripes: 'Arsiran',
   backToPlace: 'Kembali ke {{name}}',
   planEvening: 'Rencanakan {{date}}',
-  bestTime: 'Waktu terbaik {{time}} · lag {{lag}}',
+  bestTime: 'Waktu terbaik {{time}} · lag\u00a0{{lag}}',
   localDate: 'Di sini, ini adalah petang {{date}}.',
   beyondBands: 'Di luar zona, yang berakhir di lintang {{latitude}}.',
   legendHint:
