@@ -7,6 +7,10 @@ const ARABIC_LETTER_PATTERN = /[\u0620-\u064a]/
 // Android skips an isolate when it looks for the first letter, so one counts as Latin here.
 const LATIN_FIRST_PATTERN = /^[^\u0620-\u064a]*[a-z\u2068]/i
 
+export function hasArabicLetter(text) {
+  return ARABIC_LETTER_PATTERN.test(text)
+}
+
 /** Keeps the signs, digits and unit marks of `text` in order inside right-to-left text. */
 export function isolateLeftToRight(text) {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
@@ -25,5 +29,5 @@ export function isolateFirstStrong(text) {
  */
 export function markTextDirection(text) {
   if (!LATIN_FIRST_PATTERN.test(text)) return text
-  return ARABIC_LETTER_PATTERN.test(text) ? RIGHT_TO_LEFT_MARK + text : isolateLeftToRight(text)
+  return hasArabicLetter(text) ? RIGHT_TO_LEFT_MARK + text : isolateLeftToRight(text)
 }

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { strFromU8 } from 'fflate'
 import { createI18n } from '../localization/i18n'
-import { readStoredRecords } from './locationPicker'
-import { buildLog, buildPlace, buildReminder } from './records'
+import { buildLog, buildPlace, buildReminder, readStoredRecords } from './records'
 import { enterText, openTab, pressControl, renderApp, renderNewApp } from './renderApp'
 import { aimAtBody } from './skyActions'
 
@@ -125,9 +124,24 @@ describe('text that leaves the app', () => {
 
     await pressControl(t('onboarding.useMyLocation'))
 
-    expect(await readStoredRecords(services, 'place:')).toMatchObject([
+    expect(await readStoredRecords(services, 'places')).toMatchObject([
       { name: '23.50°\u00a0N, 50.25°\u00a0E' },
     ])
+  })
+})
+
+test.each([
+  ['-33.92, 18.42', 'ltr'],
+  ['مكة', 'rtl'],
+])('a field that holds %s runs %s', async (text, expectedDirection) => {
+  await renderArabicApp()
+  await pressControl(t('plan.changeLocation'))
+
+  await enterText(t('places.search.label'), text)
+
+  expect(screen.getByLabelText(t('places.search.label'))).toHaveStyle({
+    direction: expectedDirection,
+    writingDirection: expectedDirection,
   })
 })
 
@@ -142,7 +156,7 @@ test('coordinates copied from an Arabic report can be pasted into the search', a
   await pressControl(new RegExp(t('places.search.placePin')))
   await pressControl(t('places.use'))
 
-  expect(await readStoredRecords(services, 'place:')).toContainEqual(
+  expect(await readStoredRecords(services, 'places')).toContainEqual(
     expect.objectContaining({ lat: -33.9249, lon: 18.4241 })
   )
 })

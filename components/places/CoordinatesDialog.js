@@ -27,7 +27,6 @@ function CoordinateField({ axis, text, sign, error, onTextChange, onSignChange }
   })
   return (
     <TextField
-      isLeftToRight
       selectTextOnFocus
       inputMode='decimal'
       label={t(`places.coordinates.${axis}`)}

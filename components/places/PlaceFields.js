@@ -67,7 +67,6 @@ export function PlaceFields({ values, errors, hasName, onChange, onEditTimeZone 
       )}
       <TimeZoneField timeZone={values.timeZone} onPress={onEditTimeZone} />
       <TextField
-        isLeftToRight
         selectTextOnFocus
         keyboardType={SIGNED_NUMBER_KEYBOARD}
         label={t(`places.elevationField.${elevationUnit}`)}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsRtl } from '../../hooks/useIsRtl'
+import { hasArabicLetter } from '../../localization/bidi'
 import { countCharacters } from '../../utils/text'
 import { getFontFamily } from '../fonts'
 import { colors } from '../theme'
@@ -31,7 +32,7 @@ function getBorderColor(error, isFocused) {
 /**
  * A labelled input with its `error` below. `characterLimit` shows a count and never truncates:
  * the form's schema refuses longer text, so that pasted text is not lost. `trailing` is a control
- * inside the field, and `isLeftToRight` is for coordinates and other Latin-only input.
+ * inside the field.
  */
 export function TextField({
   label,
@@ -41,7 +42,6 @@ export function TextField({
   hint,
   error,
   characterLimit,
-  isLeftToRight,
   className = '',
   onBlur,
   onFocus,
@@ -49,7 +49,8 @@ export function TextField({
 }) {
   const isRtl = useIsRtl()
   const [isFocused, setIsFocused] = useState(false)
-  const isInputRtl = isRtl && !isLeftToRight
+  // Right to left, '-33.9, 18.4' would show its numbers swapped and its sign at the end.
+  const direction = isRtl && hasArabicLetter(props.value || props.placeholder || '') ? 'rtl' : 'ltr'
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -62,7 +63,7 @@ export function TextField({
         </View>
       )}
       <View
-        className='flex-row items-center gap-2 rounded-button border bg-control ps-3'
+        className={`flex-row items-center gap-2 rounded-button border bg-control ${trailing ? 'ps-3' : 'px-3'}`}
         style={{ borderColor: getBorderColor(error, isFocused) }}
       >
         {icon && <Icon name={icon} size={18} color={colors.textSecondary} />}
@@ -71,17 +72,19 @@ export function TextField({
           keyboardAppearance='dark'
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
-          className={`min-w-0 flex-1 py-3 pe-3 text-body ${props.multiline ? 'min-h-28' : 'min-h-11'}`}
+          className={`min-w-0 flex-1 px-0 py-3 text-body ${props.multiline ? 'min-h-28' : 'min-h-11'}`}
           style={{
             color: colors.text,
+            // Android takes the text's direction from this, and iOS from `writingDirection`.
+            direction,
             fontFamily: getFontFamily('regular', isRtl),
             // iOS puts the extra height of a line above its text, which would sit low in one line.
             ...(!props.multiline && { lineHeight: undefined }),
             outlineStyle: 'solid',
             outlineWidth: 0,
-            textAlign: isInputRtl ? 'right' : 'left',
+            textAlign: isRtl ? 'right' : 'left',
             verticalAlign: props.multiline ? 'top' : 'middle',
-            writingDirection: isInputRtl ? 'rtl' : 'ltr',
+            writingDirection: direction,
           }}
           onFocus={(event) => {
             setIsFocused(true)

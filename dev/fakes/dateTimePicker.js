@@ -65,7 +65,11 @@ export function createFakeDateTimePicker() {
     useEffect(() => selections.addListener(handleSelect))
 
     return (
-      <View testID='date-time-picker' style={styles.picker}>
+      <View
+        testID='date-time-picker'
+        dir={mode === 'time' ? 'ltr' : undefined}
+        style={styles.picker}
+      >
         <View style={styles.selection} />
         {listWheels(mode, use24h).map((wheel) => (
           <Wheel key={wheel.unit} {...wheel} localTime={localTime} onSelect={handleSelect} />

@@ -43,7 +43,7 @@ export default {
     noMatchTitle: 'لا مكان بهذا الاسم',
     noMatch:
       'تضم القائمة العواصم والمدن التي يسكنها 100 ألف نسمة فأكثر. لأي مكان آخر، المس الخريطة أو أدخل الإحداثيات.',
-    notCoordinatesTitle: 'الإحداثيات غير مكتملة',
+    notCoordinatesTitle: 'تعذّرت قراءة الإحداثيات',
     showMap: 'عرض الخريطة',
   },
   coordinates: {
