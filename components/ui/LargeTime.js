@@ -2,20 +2,16 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { AppText } from './AppText'
 
-/** Below this width, three times with their periods fit a row only in a smaller size. */
-const MIN_WIDTH_WITH_PERIOD = 360
+/** Below these widths, three times fit a row only in a smaller size. */
+const MIN_WIDTH_WITH_PERIOD = 390
+const MIN_WIDTH_WITHOUT_PERIOD = 340
 
 /** The time of an event in the large light type, with am or pm set small beside it. */
 export function LargeTime({ timeMs, timeZone, className }) {
   const { digits, period } = useFormatters().formatTimeParts(timeMs, timeZone)
-  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_PERIOD)
+  const isNarrow = useIsNarrow(period ? MIN_WIDTH_WITH_PERIOD : MIN_WIDTH_WITHOUT_PERIOD)
   return (
-    <AppText
-      variant={period && isNarrow ? 'title' : 'time'}
-      weight='light'
-      isTabular
-      className={className}
-    >
+    <AppText variant={isNarrow ? 'title' : 'time'} weight='light' isTabular className={className}>
       {digits}
       {period && <AppText variant='hint'> {period}</AppText>}
     </AppText>

@@ -2,7 +2,7 @@ export default {
   title: 'Choisir un lieu',
   use: 'Utiliser',
   savePlace: 'Enregistrer',
-  editPlace: 'Modifier le lieu',
+  editPlace: 'Modifier',
   editNamedPlace: 'Modifier {{name}}',
   placeSaved: 'Lieu «\u00a0{{name}}\u00a0» enregistré.',
   name: 'Nom',

@@ -1,6 +1,6 @@
 export default {
   alignInSky: 'Viser la Lune',
-  remindMe: 'Me prévenir',
+  remindMe: 'Rappel',
   changeLocation: 'Changer de lieu',
   settings: 'Réglages',
   share: 'Partager la prévision',

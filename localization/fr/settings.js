@@ -12,7 +12,7 @@ export default {
   elevationUnits: { m: 'Mètres', ft: 'Pieds' },
   elevationSymbols: { m: 'm', ft: 'ft' },
   calendar: 'Calendrier',
-  hijriAdjust: 'Décalage de la date hégirienne',
+  hijriAdjust: 'Décalage hégirien',
   hijriToday: 'Aujourd’hui\u00a0: {{date}}',
   permissions: {
     title: 'Autorisations',
