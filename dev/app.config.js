@@ -2,5 +2,6 @@ module.exports = {
   name: 'Moonrim',
   slug: 'moonrim-dev',
   platforms: ['web'],
-  web: { bundler: 'metro', output: 'single', favicon: '../assets/icons/icon.png' },
+  // An export resolves a relative favicon path against the working directory.
+  web: { bundler: 'metro', output: 'single', favicon: `${__dirname}/../assets/icons/icon.png` },
 }
