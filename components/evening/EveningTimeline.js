@@ -69,18 +69,25 @@ function getAlignment(index, eventCount) {
 export function EveningTimeline({ events, date, timeZone }) {
   const { t, formatDayShift } = useFormatters()
   const isStacked = useIsNarrow()
+  const dayShifts = events.map(({ timeMs }) => formatDayShift(timeMs, timeZone, date))
+  // Columns align at the bottom, since labels wrap unequally, so each needs the same last line.
+  const blankDayShift = !isStacked && dayShifts.some(Boolean) ? '\u00a0' : null
 
   return (
     <View className='gap-1'>
       {!isStacked && events.length > 1 && <TimelineBar events={events} />}
       <View className={isStacked ? 'gap-2' : 'flex-row'}>
         {events.map(({ name, timeMs }, index) => {
-          const dayShift = formatDayShift(timeMs, timeZone, date)
+          const dayShift = dayShifts[index] ?? blankDayShift
           const { cellClass, labelClass } = isStacked
             ? ALIGNMENTS.start
             : getAlignment(index, events.length)
           return (
-            <View key={name} accessible className={isStacked ? cellClass : `flex-1 ${cellClass}`}>
+            <View
+              key={name}
+              accessible
+              className={isStacked ? cellClass : `flex-1 justify-end ${cellClass}`}
+            >
               <AppText
                 variant='label'
                 color={name === 'bestTime' ? colors.accentText : undefined}

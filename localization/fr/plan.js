@@ -11,7 +11,7 @@ export default {
   nextDay: 'Jour suivant',
   chooseDate: 'Choisir une date',
   dateButton: 'Choisir une date. Actuellement {{date}}, {{hijriDate}}',
-  firstCrescent: '{{crescentName}} · premier soir',
+  firstCrescent: '{{crescentName}} · premier\u00a0soir',
   nextCrescent: 'À venir\u00a0: {{crescentName}}',
   nextCrescentIn_one: '{{date}} · {{count}} jour plus tard',
   nextCrescentIn_many: '{{date}} · {{count}} de jours plus tard',

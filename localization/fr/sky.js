@@ -4,8 +4,7 @@ export default {
   now: 'Direct',
   logThis: 'Noter',
   capture: 'Capturer',
-  sunWarning:
-    'Le Soleil est levé. Ne pointez jamais de jumelles ni de télescope dans sa direction.',
+  sunWarning: 'Le Soleil est levé. Jamais de jumelles ni de télescope vers lui.',
   cameraFailed: 'L’appareil photo n’a pas démarré. Fermez toute autre app qui l’utilise.',
   description: {
     moon: 'Vue du ciel. La Lune est à {{altitude}} de hauteur, azimut {{azimuth}}.',
@@ -17,7 +16,7 @@ export default {
     close: 'Presque',
     onTarget: 'Lune dans le cercle',
     onPreviewTarget: 'Position de la Lune à {{time}}',
-    belowHorizon: 'La Lune est sous l’horizon',
+    belowHorizon: 'Lune sous l’horizon',
     commands: {
       left: 'À gauche',
       right: 'À droite',

@@ -11,7 +11,7 @@ export default {
   nextDay: 'Hari berikutnya',
   chooseDate: 'Pilih tanggal',
   dateButton: 'Pilih tanggal. Saat ini {{date}}, {{hijriDate}}',
-  firstCrescent: '{{crescentName}} · petang pertama',
+  firstCrescent: '{{crescentName}} · petang\u00a0pertama',
   nextCrescent: 'Berikutnya: {{crescentName}}',
   nextCrescentIn_other: '{{date}} · {{count}} hari kemudian',
   noNextCrescent: 'Tidak ada hilal berikutnya yang dapat diprakirakan untuk lokasi ini.',
