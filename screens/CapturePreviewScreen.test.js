@@ -1,6 +1,12 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { MAKKAH, readStoredRecords } from '../tests/records'
-import { advanceTime, pressButtonTwice, pressControl, setDeviceState } from '../tests/renderApp'
+import {
+  advanceTime,
+  openTab,
+  pressButtonTwice,
+  pressControl,
+  setDeviceState,
+} from '../tests/renderApp'
 import { CAMERA_ON, renderSky } from '../tests/skyActions'
 
 const JPEG_SIGNATURE = [0xff, 0xd8]
@@ -78,6 +84,16 @@ test('a camera that never answers times out', async () => {
 
   expect(screen.getByText(/could not take the picture/)).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Capture' })).toBeEnabled()
+})
+
+test('a capture that completes after a change of tab is stored and opens no preview', async () => {
+  const services = await renderSky(CAMERA_ON)
+
+  fireEvent.press(screen.getByRole('button', { name: 'Capture' }))
+  await openTab('Plan')
+
+  expect(await readStoredCaptures(services)).toHaveLength(1)
+  expect(screen.queryByRole('button', { name: 'Save to Photos' })).toBeNull()
 })
 
 test('Save to Photos asks for permission and marks the capture', async () => {

@@ -236,6 +236,17 @@ describe('leaving the editor', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Edited')
   })
 
+  test('Discard closes it and keeps the stored log', async () => {
+    const services = await openStoredLog()
+    await enterText('Notes', 'Edited')
+    await pressControl('Back')
+
+    await pressControl('Discard')
+
+    expect(screen.queryByText('Edit log')).toBeNull()
+    expect(await readStoredLogs(services)).toEqual([buildLog()])
+  })
+
   test('does not ask when nothing has changed', async () => {
     await openStoredLog()
 

@@ -64,3 +64,13 @@ test('a position that arrives after the timeout is ignored', async () => {
 
   expect(screen.getByRole('button', { name: 'Use my location' })).toBeEnabled()
 })
+
+test('a position that arrives after "Pick on map" does not close the picker', async () => {
+  const services = await renderNewApp({ device: { isLocationHanging: true } })
+  await pressControl('Use my location')
+  await pressControl('Pick on map')
+
+  await setDeviceState(services, { isLocationHanging: false })
+
+  expect(screen.getByRole('button', { name: 'Use' })).toBeOnTheScreen()
+})

@@ -1,7 +1,13 @@
 import { Skia } from '@shopify/react-native-skia'
 import { act, screen } from '@testing-library/react-native'
 import { buildPlace, CAPE_TOWN, MAKKAH, REYKJAVIK, TROMSO } from '../tests/records'
-import { advanceTime, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
+import {
+  advanceTime,
+  pressButtonTwice,
+  pressControl,
+  renderApp,
+  setDeviceState,
+} from '../tests/renderApp'
 
 function renderPlan(place, planDate, options) {
   return renderApp({ places: [place], appState: { planDate }, ...options })
@@ -155,6 +161,14 @@ describe('sharing', () => {
 
     const [{ bytes }] = device.getState().sharedItems
     expect(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(bytes)).width()).toBe(1200)
+  })
+
+  test('a double tap opens one share sheet', async () => {
+    const { device } = await renderApp()
+
+    await pressButtonTwice('Share the plan')
+
+    expect(device.getState().sharedItems).toHaveLength(1)
   })
 
   test('a failed file write shows a toast', async () => {

@@ -4,6 +4,7 @@ import { CAPE_TOWN, TROMSO } from '../tests/records'
 import { advanceTime, openTab, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
 import { aimAtBody, aimPhone, CAMERA_ON, moveSlider, renderSky } from '../tests/skyActions'
 import { computeApparentPosition } from '../tests/skyReference'
+import * as declination from '../utils/declination'
 
 const parseTime = (time) => Date.parse(`2027-02-07T${time}+03:00`)
 const SUN_WARNING = /Never point binoculars/
@@ -132,6 +133,19 @@ describe('feedback', () => {
     await aimPhone(services, { ...moon, azimuthDeg: moon.azimuthDeg + 26.8 })
 
     expect(screen.getByText('Aligned')).toBeOnTheScreen()
+  })
+
+  test('the declination is that of the clock, not of the plan date', async () => {
+    const nowMs = Date.parse('2029-12-01T00:00Z')
+    const declinationSpy = jest.spyOn(declination, 'computeDeclinationDeg')
+
+    await renderSky({
+      places: [CAPE_TOWN],
+      device: { nowMs },
+      appState: { planDate: '2025-01-01' },
+    })
+
+    expect(declinationSpy).toHaveBeenLastCalledWith(CAPE_TOWN, nowMs)
   })
 
   test('sensor samples evaluate no ephemeris series', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { pressControl, renderApp, restartApp, setDeviceState } from './renderApp'
+import { pressControl, renderApp, renderSettings, restartApp, setDeviceState } from './renderApp'
 
 describe('start-up', () => {
   test('the splash screen is hidden once the data has loaded', async () => {
@@ -45,6 +45,16 @@ describe('a failed write', () => {
     await changeDateWhileStorageFails()
 
     expect(screen.getByText(/could not be saved to the phone/)).toBeOnTheScreen()
+  })
+
+  test('postpones the reload that a change of layout direction needs', async () => {
+    const services = await renderSettings()
+    await setDeviceState(services, { isStorageFailing: true })
+
+    await pressControl(/^Language/)
+    await pressControl('العربية', 'radio')
+
+    expect(services.device.getState().reloadCount).toBe(0)
   })
 
   test('is repeated when the app moves to the background', async () => {
