@@ -6,7 +6,7 @@ import { computeAim, MAX_ALIGNED_OFFSET_DEG } from '../utils/alignment'
 import { useFormatters } from './useFormatters'
 import { useServices } from './useServices'
 
-/** A hand that trembles at the limit of "Aligned" stays within this, and gets one tap only. */
+/** An aim that oscillates at the limit of "Aligned" stays within this, and gets one tap only. */
 const HAPTIC_RESET_OFFSET_DEG = MAX_ALIGNED_OFFSET_DEG + 1
 
 const ANNOUNCEMENT_INTERVAL_MS = 2500

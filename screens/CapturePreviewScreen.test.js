@@ -74,7 +74,7 @@ test.each([
   expect(await readStoredCaptures(services)).toEqual([])
 })
 
-test('a camera that never answers times out', async () => {
+test('a camera request that never settles times out', async () => {
   const services = await renderSky(CAMERA_ON)
   screen.UNSAFE_getByType(services.camera.Preview).props.ref.current.takePicture = () =>
     new Promise(() => {})

@@ -140,7 +140,7 @@ describe('current location', () => {
     expect(screen.getByRole('button', { name: 'Current location' })).toBeDisabled()
   })
 
-  test('gives up after 10 s and ignores the late position', async () => {
+  test('times out after 10 s and ignores the late position', async () => {
     const services = await openLocationPicker({ device: { position, isLocationHanging: true } })
 
     await pressControl('Current location')

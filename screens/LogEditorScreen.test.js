@@ -94,7 +94,7 @@ describe('invalid input', () => {
     expect(screen.getByText(/needs binoculars or a telescope/)).toBeOnTheScreen()
   })
 
-  test('a future time is named at once, and is not saved', async () => {
+  test('a future time shows an error at once, and is not saved', async () => {
     const services = await openStoredLog()
 
     await selectInstant(services, /^Time/, '2027-02-07T19:31:00+03:00')
@@ -115,7 +115,7 @@ describe('invalid input', () => {
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue(notes)
   })
 
-  test('an error among the report details unfolds them', async () => {
+  test('an error among the report details expands them', async () => {
     await openStoredLog({ firstSeenEyeAt: CRESCENT_TIME_MS })
 
     await selectOption('Result', 'not_seen')
@@ -214,16 +214,19 @@ describe('a stored log', () => {
 test.each([
   ['2027-02-07T12:00:00+03:00', /The Moon was below the horizon at 19:30/],
   ['2027-02-05T12:00:00+03:00', /no new crescent yet: the new moon falls on Sat 6 Feb, 18:5\d/],
-])('an impossible sighting on %s is named and still saved', async (isoDate, expectedWarning) => {
-  const services = await openNewLog()
+])(
+  'an impossible sighting on %s shows a warning and is saved',
+  async (isoDate, expectedWarning) => {
+    const services = await openNewLog()
 
-  await selectInstant(services, /^Date/, isoDate)
-  await selectOption('Result', 'naked_eye')
-  expect(screen.getByText(expectedWarning)).toBeOnTheScreen()
-  await pressControl('Save')
+    await selectInstant(services, /^Date/, isoDate)
+    await selectOption('Result', 'naked_eye')
+    expect(screen.getByText(expectedWarning)).toBeOnTheScreen()
+    await pressControl('Save')
 
-  expect(await readStoredLogs(services)).toHaveLength(1)
-})
+    expect(await readStoredLogs(services)).toHaveLength(1)
+  }
+)
 
 describe('leaving the editor', () => {
   test('asks first when something has changed', async () => {

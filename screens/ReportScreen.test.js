@@ -38,7 +38,7 @@ test('the name of the observer is remembered after a restart', async () => {
   expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Maryam')
 })
 
-test('a name that is too long is named, and blocks sharing', async () => {
+test('a name that is too long shows an error and blocks sharing', async () => {
   await renderReport()
 
   await enterText(NAME_LABEL, 'x'.repeat(61))

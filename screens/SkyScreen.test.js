@@ -170,7 +170,7 @@ describe('feedback', () => {
   })
 
   test.each([
-    ['trembles at the limit', 2.4, 1],
+    ['oscillates at the limit', 2.4, 1],
     ['leaves and returns', 6, 2],
   ])('an aim that %s gives the expected haptic taps', async (_, upDeg, tapCount) => {
     const services = await renderSky()
@@ -219,7 +219,7 @@ describe('without motion', () => {
     expect(screen.getByRole('img', { name: /286° on a magnetic compass/ })).toBeOnTheScreen()
   })
 
-  test('a silent sensor counts as unavailable until it reports', async () => {
+  test('a sensor counts as unavailable until its first sample', async () => {
     const services = await renderSky({ device: { isMotionSilent: true } })
     await advanceTime(3000)
     expect(screen.getByText('Motion unavailable')).toBeOnTheScreen()
@@ -232,7 +232,7 @@ describe('without motion', () => {
 })
 
 describe('sensor, camera and keep-awake', () => {
-  function getRunningParts({ device }) {
+  function getResourceStates({ device }) {
     const { motionListenerCount, isKeepAwakeActive } = device.getState()
     const preview = screen.queryByTestId('camera-preview', { includeHiddenElements: true })
     return [motionListenerCount > 0, preview !== null, isKeepAwakeActive]
@@ -240,21 +240,21 @@ describe('sensor, camera and keep-awake', () => {
 
   test('they stop on another tab', async () => {
     const services = await renderSky(CAMERA_ON)
-    expect(getRunningParts(services)).toEqual([true, true, true])
+    expect(getResourceStates(services)).toEqual([true, true, true])
 
     await openTab('Plan')
 
-    expect(getRunningParts(services)).toEqual([false, false, false])
+    expect(getResourceStates(services)).toEqual([false, false, false])
   })
 
   test('they stop in the background and resume in the foreground', async () => {
     const services = await renderSky(CAMERA_ON)
 
     await setDeviceState(services, { isForeground: false })
-    expect(getRunningParts(services)).toEqual([false, false, false])
+    expect(getResourceStates(services)).toEqual([false, false, false])
     await setDeviceState(services, { isForeground: true })
 
-    expect(getRunningParts(services)).toEqual([true, true, true])
+    expect(getResourceStates(services)).toEqual([true, true, true])
   })
 
   test('a camera that fails to start gives a message and the gradient', async () => {

@@ -14,7 +14,7 @@ export async function renderLogTab({ device, ...options } = {}) {
   return services
 }
 
-/** Selects `value` in the picker `label`, which on iOS first has to be unfolded. */
+/** Selects `value` in the picker `label`, which on iOS first has to be expanded. */
 export async function selectOption(label, value) {
   if (Platform.OS === 'ios') await pressControl(label)
   fireEvent(screen.getAllByLabelText(label).at(-1), 'valueChange', value)

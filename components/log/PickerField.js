@@ -19,7 +19,7 @@ function getTextColor(value) {
   return value === PLACEHOLDER_VALUE ? colors.textSecondary : colors.text
 }
 
-/** The iOS picker is a wheel that cannot close, so a button shows the choice and unfolds it. */
+/** The iOS picker is a wheel that cannot close, so a button shows the choice and expands it. */
 function WheelPicker({ label, items, fontFamily, fontScale, selectedValue, onValueChange }) {
   const [isOpen, setIsOpen] = useState(false)
   const selectedLabel = items.find((item) => item.value === selectedValue).label

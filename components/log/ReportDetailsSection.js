@@ -62,7 +62,7 @@ function SightingTimeRow({ field, form: { draft, place, errors, setDraft, update
   )
 }
 
-/** The optional fields of a report, folded away until `isExpanded`. */
+/** The optional fields of a report, collapsed until `isExpanded`. */
 export function ReportDetailsSection({ form, isExpanded, onToggle }) {
   const { t, formatNumber } = useFormatters()
   const { draft, errors, updateDraft } = form

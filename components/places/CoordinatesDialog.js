@@ -52,10 +52,10 @@ export function CoordinatesDialog({ position, onSubmit, onClose }) {
   const { language } = i18n
   const [fields, setFields] = useState(() => createCoordinateFields(position))
   const [hasSubmitted, setHasSubmitted] = useState(false)
-  const reading = readCoordinateFields(fields, language)
+  const parseResult = readCoordinateFields(fields, language)
 
-  function submit() {
-    if (reading.position) onSubmit(reading.position)
+  function submitForm() {
+    if (parseResult.position) onSubmit(parseResult.position)
     else setHasSubmitted(true)
   }
 
@@ -64,7 +64,7 @@ export function CoordinatesDialog({ position, onSubmit, onClose }) {
       title={t('places.coordinates.title')}
       confirmTitle={t('places.coordinates.confirm')}
       confirmVariant='primary'
-      onConfirm={submit}
+      onConfirm={submitForm}
       onCancel={onClose}
     >
       {Object.entries(fields).map(([axis, { text }]) => (
@@ -73,7 +73,7 @@ export function CoordinatesDialog({ position, onSubmit, onClose }) {
           axis={axis}
           text={text}
           sign={getFieldSign(fields, axis, language)}
-          error={hasSubmitted ? reading.errors?.[axis] : undefined}
+          error={hasSubmitted ? parseResult.errors?.[axis] : undefined}
           onTextChange={(nextText) => setFields(changeFieldText(fields, axis, nextText, language))}
           onSignChange={(sign) => setFields(changeFieldSign(fields, axis, sign, language))}
         />

@@ -12,7 +12,7 @@ import { createCitySymbols, createPinSymbol } from './outlineSymbols'
 
 const FOCUS_ZOOM = 16
 
-/** The bundled land outline, which stands in for the tiles. It zooms to each new `focusPosition`. */
+/** The bundled land outline, the fallback for the tiles. It zooms to each new `focusPosition`. */
 export function OutlineMap({ width, height, place, focusPosition, onPinChange }) {
   const { t, i18n } = useTranslation()
   const { language } = i18n

@@ -34,7 +34,7 @@ export function PlaceDialog({ place, mode, onSubmit, onClose }) {
   const hasName = mode !== 'details'
   const { errors, changes } = readPlaceValues(values, { place, elevationUnit, hasName })
 
-  function submit() {
+  function submitForm() {
     if (changes) onSubmit(changes)
     else setHasSubmitted(true)
   }
@@ -78,7 +78,7 @@ export function PlaceDialog({ place, mode, onSubmit, onClose }) {
       actions: (
         <ButtonRow>
           <Button variant='secondary' title={t('common.cancel')} onPress={onClose} />
-          <Button title={t(hasName ? 'common.save' : 'common.done')} onPress={submit} />
+          <Button title={t(hasName ? 'common.save' : 'common.done')} onPress={submitForm} />
         </ButtonRow>
       ),
     },

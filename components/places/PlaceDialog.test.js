@@ -123,7 +123,7 @@ describe('deletion', () => {
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull()
   })
 
-  test('goes ahead once the logs are reassigned', async () => {
+  test('proceeds once the logs are reassigned', async () => {
     const services = await startDeletingLondon({ logs: [londonLog] })
 
     await pressControl('Reassign logs')
@@ -135,7 +135,7 @@ describe('deletion', () => {
     expect(await readPlaces(services)).toEqual([MAKKAH])
   })
 
-  test('goes ahead once the logs are deleted, and spares those of other places', async () => {
+  test('proceeds once the logs are deleted, and keeps those of other places', async () => {
     const makkahLog = buildLog({ id: 'log-2' })
     const services = await startDeletingLondon({ logs: [londonLog, makkahLog] })
 

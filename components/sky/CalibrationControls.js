@@ -23,7 +23,7 @@ export function CalibrationControls({
   const { t, formatDegrees } = useFormatters()
   const { clock } = useServices()
   const targets = listCalibrationTargets(place, useNow())
-  const [refusal, setRefusal] = useState(null)
+  const [errorMessage, setErrorMessage] = useState(null)
 
   function calibrate(target) {
     const { pose } = poseStore.getState()
@@ -36,7 +36,7 @@ export function CalibrationControls({
       error: formatDegrees(Math.abs(offsets[field]), 1),
       limit: formatDegrees(TUNING_RANGES[field].max),
     })
-    setRefusal(message)
+    setErrorMessage(message)
   }
 
   function renderContent() {
@@ -54,10 +54,10 @@ export function CalibrationControls({
         {targets.includes('sun') && (
           <Notice icon='sunny' message={t('sky.calibration.sunWarning')} />
         )}
-        {refusal === null ? (
+        {errorMessage === null ? (
           <AppText color={colors.textSoft}>{t('sky.calibration.instructions')}</AppText>
         ) : (
-          <Notice tone='error' message={refusal} />
+          <Notice tone='error' message={errorMessage} />
         )}
         <ButtonRow>
           {targets.map((target) => (

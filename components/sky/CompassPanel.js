@@ -32,7 +32,7 @@ export function MotionUnavailableBanner() {
   )
 }
 
-/** Stands in for the live view: enough to find the Moon with an ordinary compass. */
+/** The fallback for the live view: enough to find the Moon with an ordinary compass. */
 export function CompassPanel({ place, evening, scene, declinationDeg }) {
   const formatters = useFormatters()
   const { t, formatAngle, formatAzimuth } = formatters

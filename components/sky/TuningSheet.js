@@ -113,7 +113,7 @@ export function TuningSheet({ maxHeight, onClosed, ...contentProps }) {
   const isMotionReduced = useReducedMotion()
   const isFocused = useIsFocused()
   const sheetRef = useRef(null)
-  const close = () => sheetRef.current.hide()
+  const closeSheet = () => sheetRef.current.hide()
 
   // A tapped notification opens Plan underneath the sheet.
   useEffect(() => {
@@ -133,8 +133,8 @@ export function TuningSheet({ maxHeight, onClosed, ...contentProps }) {
       containerStyle={SHEET_STYLE}
       onClose={onClosed}
     >
-      <View style={{ maxHeight, paddingBottom: insets.bottom }} onAccessibilityEscape={close}>
-        <SheetContent {...contentProps} onClose={close} />
+      <View style={{ maxHeight, paddingBottom: insets.bottom }} onAccessibilityEscape={closeSheet}>
+        <SheetContent {...contentProps} onClose={closeSheet} />
       </View>
     </ActionSheet>
   )

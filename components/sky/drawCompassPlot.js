@@ -69,12 +69,12 @@ export function drawCompassPlot(canvas, { scene, declinationDeg, size, createLab
   const { t, formatAzimuth } = formatters
   const { moon, sun, sunsetPoint } = scene
   const radius = size / 2 - LABEL_RING_WIDTH
-  const locate = ({ azimuthDeg, altitudeDeg }) =>
+  const projectBody = ({ azimuthDeg, altitudeDeg }) =>
     getDialPoint(azimuthDeg - declinationDeg, convertAltitudeToDistance(altitudeDeg, radius))
   const moonBearingDeg = normalizeDeg(moon.azimuthDeg - declinationDeg)
-  const moonPoint = locate(moon)
+  const moonPoint = projectBody(moon)
   const sunMarker = sun.isUp ? sun : sunsetPoint
-  const sunPoint = sunMarker && locate(sunMarker)
+  const sunPoint = sunMarker && projectBody(sunMarker)
   const isMoonAbove = sunPoint === null || moonPoint.y <= sunPoint.y
 
   canvas.save()

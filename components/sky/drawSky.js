@@ -29,15 +29,18 @@ function createSquare(x, y, radius) {
   return Skia.XYWHRect(x - radius, y - radius, 2 * radius, 2 * radius)
 }
 
-/** `reach` is a distance from the crosshair that is off the screen at any roll. */
-function drawTwilight(canvas, layout, { glowPaints, paints }, reach) {
+/** `offscreenDistance` is a distance from the crosshair that is off the screen at any roll. */
+function drawTwilight(canvas, layout, { glowPaints, paints }, offscreenDistance) {
   'worklet'
   const { horizonY, glowTopY, sunGlowCenter, focalLength } = layout
-  if (horizonY > -reach) {
+  if (horizonY > -offscreenDistance) {
     canvas.save()
     canvas.translate(0, glowTopY)
     canvas.scale(1, horizonY - glowTopY)
-    canvas.drawRect(Skia.XYWHRect(-reach, 0, 2 * reach, 1), glowPaints.twilight)
+    canvas.drawRect(
+      Skia.XYWHRect(-offscreenDistance, 0, 2 * offscreenDistance, 1),
+      glowPaints.twilight
+    )
     canvas.restore()
   }
   if (sunGlowCenter) {
@@ -47,8 +50,16 @@ function drawTwilight(canvas, layout, { glowPaints, paints }, reach) {
     canvas.drawRect(Skia.XYWHRect(-1, -1, 2, 1), glowPaints.sun)
     canvas.restore()
   }
-  if (horizonY < reach) {
-    canvas.drawRect(Skia.XYWHRect(-reach, horizonY, 2 * reach, reach - horizonY), paints.ground)
+  if (horizonY < offscreenDistance) {
+    canvas.drawRect(
+      Skia.XYWHRect(
+        -offscreenDistance,
+        horizonY,
+        2 * offscreenDistance,
+        offscreenDistance - horizonY
+      ),
+      paints.ground
+    )
   }
 }
 
@@ -143,14 +154,14 @@ export function drawSky(canvas, aim, overlay) {
   const { viewport, paints } = overlay
   const layout = layoutSky(aim, overlay)
   const { markers, horizonY } = layout
-  const reach = Math.hypot(viewport.width, viewport.height) / 2
+  const offscreenDistance = Math.hypot(viewport.width, viewport.height) / 2
 
   canvas.save()
   canvas.translate(viewport.width / 2, viewport.height / 2)
   canvas.save()
   canvas.rotate(-aim.pose.rollDeg, 0, 0)
-  if (!overlay.isOverCamera) drawTwilight(canvas, layout, overlay, reach)
-  canvas.drawLine(-reach, horizonY, reach, horizonY, paints.horizon)
+  if (!overlay.isOverCamera) drawTwilight(canvas, layout, overlay, offscreenDistance)
+  canvas.drawLine(-offscreenDistance, horizonY, offscreenDistance, horizonY, paints.horizon)
   drawLines(canvas, layout.ticks, paints.horizon)
   drawTrack(canvas, layout, paints)
   drawSunAndPlanets(canvas, markers, overlay)

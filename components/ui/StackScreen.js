@@ -30,7 +30,7 @@ function StackHeader({ title, action }) {
 
 /**
  * The frame of a screen above the tabs: a header with Back and an optional `action`, content that
- * scrolls the focused field into view, and a `footer` that rides on the keyboard. With
+ * scrolls the focused field into view, and a `footer` that stays above the keyboard. With
  * `isScrollable` false the children fill the space, without padding.
  */
 export function StackScreen({ title, action, footer, isScrollable = true, scrollRef, children }) {

@@ -40,7 +40,7 @@ const toastConfig = {
   message: ({ props, isVisible }) => <ToastMessage {...props} isVisible={isVisible} />,
 }
 
-/** Shows the toasts. A modal hides the one at the root, so a sheet mounts its own. */
+/** Shows the toasts of `showToast`. An open `Dialog` covers them. */
 export function ToastHost() {
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()

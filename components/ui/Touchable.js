@@ -11,7 +11,7 @@ const DISABLED_OPACITY = 0.4
 const PRESSED_OPACITY = 0.75
 
 /**
- * A control that dips and dims under the finger. `style` positions it in its parent, while
+ * A control that scales down and dims while it is pressed. `style` positions it in its parent, while
  * `className` and `surfaceStyle` give its own look and layout.
  */
 export function Touchable({

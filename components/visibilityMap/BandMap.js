@@ -9,7 +9,7 @@ import { WorldMap } from '../worldMap/WorldMap'
 import { createVisibilityScene } from './createVisibilityScene'
 import { createBandPaths } from './drawBands'
 
-/** Closer than this, the straight segments of the contours show. */
+/** Above this zoom, the straight segments of the contours show. */
 const MAX_ZOOM = 16
 
 /** The world with the `bands` of `mapDate`, which are null while they are being computed. */

@@ -21,7 +21,7 @@ test.each([
   ['the Red Sea', 20, 38.7, false],
   ['the Caspian Sea', 42, 50.5, false],
   ['the Atlantic at the latitude of Chukotka', 66, 0, false],
-])('the outline is right about %s', (_name, lat, lon, isLand) => {
+])('the outline classifies %s as land or sea', (_name, lat, lon, isLand) => {
   const { x, y } = projectPosition(FRAME, WORLD_VIEWPORT, { lat, lon })
 
   const red = pixels[4 * (Math.floor(y) * FRAME.width + Math.floor(x))]
