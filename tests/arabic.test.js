@@ -84,7 +84,7 @@ describe('text that leaves the app', () => {
 
     const [{ title, body }] = device.getState().scheduledNotifications
     expect(removeDirectionMarks(title)).toBe('هلال رمضان الليلة في Makkah')
-    expect(removeDirectionMarks(body)).toContain('أفضل وقت 18:34 · على ارتفاع 5°')
+    expect(removeDirectionMarks(body)).toContain('أفضل وقت 18:34 · ارتفاعه 5°')
   })
 
   test('each line of a report starts with an Arabic letter, which sets its direction', async () => {

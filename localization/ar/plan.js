@@ -10,7 +10,7 @@ export default {
   previousDay: 'اليوم السابق',
   nextDay: 'اليوم التالي',
   chooseDate: 'اختر التاريخ',
-  dateButton: 'اختيار التاريخ. المحدد الآن {{date}}، {{hijriDate}}',
+  dateButton: 'اختر التاريخ. المحدد الآن {{date}}، {{hijriDate}}',
   firstCrescent: '{{crescentName}} · أول مساء',
   nextCrescent: 'التالي: {{crescentName}}',
   nextCrescentIn_zero: '{{date}} · في اليوم نفسه',
