@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { Platform } from 'react-native'
+import { createFakeServices } from '../../dev/fakes'
+import { ServicesContext } from '../../hooks/useServices'
 import { AppSlider } from './AppSlider'
 
 const testOnIos = Platform.OS === 'ios' ? test : test.skip
@@ -13,7 +15,11 @@ testOnIos.each([
   "VoiceOver's $actionName changes $value to $expectedValue",
   ({ actionName, value, expectedValue }) => {
     const onChange = jest.fn()
-    render(<AppSlider label='Offset' value={value} min={0} max={10} onChange={onChange} />)
+    render(
+      <ServicesContext value={createFakeServices()}>
+        <AppSlider label='Offset' value={value} min={0} max={10} onChange={onChange} />
+      </ServicesContext>
+    )
 
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName },
