@@ -32,12 +32,15 @@ export function useSkyTime(place, planDate, alignRequestId) {
   )
 
   // Each entry to the screen chooses the time afresh. A `previewMs` of null follows the clock.
-  const entryKey = [place.id, planDate, alignRequestId, useTabPressCount()].join()
-  const [selection, setSelection] = useState({ entryKey: null, previewMs: null })
-  if (selection.entryKey !== entryKey) {
+  const entryKey = [place.id, alignRequestId, useTabPressCount()].join()
+  const [selection, setSelection] = useState({ entryKey: null, planDate, previewMs: null })
+  const selectTime = (previewMs) => setSelection({ entryKey, planDate, previewMs })
+  // The plan date advances on a resume after midnight, which must not interrupt the live view.
+  const isPreviewStale = selection.previewMs !== null && selection.planDate !== planDate
+  if (selection.entryKey !== entryKey || isPreviewStale) {
     const isClockInRange = nowMs >= range.startMs && nowMs <= range.endMs
     const shouldFollowClock = alignRequestId === undefined && isClockInRange
-    setSelection({ entryKey, previewMs: shouldFollowClock ? null : getViewingTime(planEvening) })
+    selectTime(shouldFollowClock ? null : getViewingTime(planEvening))
   }
 
   const isLive = selection.previewMs === null
@@ -54,7 +57,7 @@ export function useSkyTime(place, planDate, alignRequestId) {
     evening,
     planEvening,
     range,
-    previewTime: (previewMs) => setSelection({ entryKey, previewMs }),
-    followClock: () => setSelection({ entryKey, previewMs: null }),
+    previewTime: selectTime,
+    followClock: () => selectTime(null),
   }
 }

@@ -63,6 +63,19 @@ describe('time', () => {
     expect(screen.getByText('Mon 8 Feb · Sunset 18:15')).toBeOnTheScreen()
   })
 
+  test('the live view survives a resume after midnight', async () => {
+    const services = await renderSky({ device: { nowMs: parseTime('23:50') } })
+    await pressControl('Now')
+    await setDeviceState(services, {
+      isForeground: false,
+      nowMs: Date.parse('2027-02-08T00:10+03:00'),
+    })
+
+    await setDeviceState(services, { isForeground: true })
+
+    expectShownTime('Live', '00:10')
+  })
+
   test('a return from the Log Editor keeps the previewed time', async () => {
     await renderSky()
     await moveSlider('Time shown', 60)
