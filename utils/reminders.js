@@ -43,6 +43,15 @@ export function listStoredReminders({ reminders, places }) {
     .filter(({ place }) => !place.isMissing)
 }
 
+/** The first lunation whose monthly reminder has not fired, or null if there is none. */
+export function findNextRemindedLunation(place, nowMs, hijriAdjust) {
+  const yesterday = getLocalDate(nowMs - DAY_MS, place.timeZone)
+  for (const lunation of generateFirstCrescents(place, yesterday, hijriAdjust)) {
+    if (computeFireTime(lunation.firstCrescent, DEFAULT_OFFSET_MIN) > nowMs) return lunation
+  }
+  return null
+}
+
 /** The next 12 first crescents, preceded by one that fired since yesterday, if there is one. */
 function listMonthlyReminders(place, nowMs) {
   const yesterday = getLocalDate(nowMs - DAY_MS, place.timeZone)

@@ -1,10 +1,15 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { useActivePlace, useAppStore, useSetting } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useNow } from '../../hooks/useNow'
 import { usePermission } from '../../hooks/usePermission'
-import { DEFAULT_OFFSET_MIN, partitionReminders } from '../../utils/reminders'
+import { formatCrescentName } from '../../localization/eveningText'
+import {
+  DEFAULT_OFFSET_MIN,
+  findNextRemindedLunation,
+  partitionReminders,
+} from '../../utils/reminders'
 import { colors } from '../theme'
 import { ConfirmDialog } from '../ui/ConfirmDialog'
 import { Notice } from '../ui/Notice'
@@ -37,6 +42,26 @@ function MonthlySwitchRow({ onEnable }) {
       })}
       value={isEnabled}
       onChange={changeSetting}
+    />
+  )
+}
+
+/** Names the evening of the next monthly reminder, which is not a stored one. */
+function NextMonthlyRow({ nowMs }) {
+  const formatters = useFormatters()
+  const place = useActivePlace()
+  const hijriAdjust = useSetting('hijriAdjust')
+  const lunation = useMemo(
+    () => findNextRemindedLunation(place, nowMs, hijriAdjust),
+    [place, nowMs, hijriAdjust]
+  )
+  if (lunation === null) return <Row label={formatters.t('plan.noNextCrescent')} />
+
+  const crescentName = formatCrescentName(lunation, formatters)
+  return (
+    <Row
+      label={formatters.t('plan.nextCrescent', { crescentName })}
+      hint={formatters.formatDate(lunation.firstCrescent.date, { hasYear: true })}
     />
   )
 }
@@ -89,6 +114,7 @@ export function RemindersSection() {
     <>
       <Section title={t('reminders.title')}>
         <MonthlySwitchRow onEnable={permission.requestPermission} />
+        {isMonthlyEnabled && <NextMonthlyRow nowMs={nowMs} />}
         {[...upcoming, ...fired.slice(0, MAX_FIRED_ROW_COUNT)].map((reminder) => (
           <ReminderRow key={reminder.id} reminder={reminder} nowMs={nowMs} />
         ))}

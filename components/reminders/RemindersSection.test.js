@@ -38,6 +38,19 @@ test('"Every new crescent" asks for permission and schedules 12 notifications', 
   expect(device.getState().scheduledNotifications).toHaveLength(12)
 })
 
+test.each([
+  ['17:40', 'Next: Ramadan crescent', 'Sun 7 Feb 2027'],
+  ['17:50', 'Next: Shawwal crescent', 'Tue 9 Mar 2027'],
+])('at %s on 7 February, "Every new crescent" shows "%s"', async (time, label, date) => {
+  await renderSettings({
+    device: { nowMs: Date.parse(`2027-02-07T${time}+03:00`) },
+    appState: { remindEveryCrescent: true },
+  })
+
+  expect(screen.getByText(label)).toBeOnTheScreen()
+  expect(screen.getByText(date)).toBeOnTheScreen()
+})
+
 test('turning "Every new crescent" off cancels its notifications', async () => {
   const { device } = await renderSettings()
   await setMonthlySwitch(true)
