@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { pressControl, renderApp, renderSettings, restartApp, setDeviceState } from './renderApp'
 
 describe('start-up', () => {
@@ -55,6 +55,14 @@ describe('a failed write', () => {
     await pressControl('العربية', 'radio')
 
     expect(services.device.getState().reloadCount).toBe(0)
+  })
+
+  test('has a toast that a tap dismisses', async () => {
+    await changeDateWhileStorageFails()
+
+    fireEvent.press(screen.getByText(/could not be saved to the phone/))
+
+    expect(screen.queryByText(/could not be saved to the phone/)).not.toBeOnTheScreen()
   })
 
   test('is repeated when the app moves to the background', async () => {

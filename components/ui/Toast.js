@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { Pressable } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
@@ -20,17 +20,21 @@ export function showToast(message, tone = 'info') {
   })
 }
 
+/** Covers the screen's header like a notification banner, and a tap dismisses it. */
 function ToastMessage({ message, tone, isVisible }) {
   useAnnouncement(isVisible ? message : null)
 
   return (
-    <View
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
       aria-hidden={!isVisible}
-      className='mx-4 flex-row items-center gap-2.5 rounded-button border border-hairline bg-control px-4 py-3'
+      className='mx-4 min-h-14 flex-row items-center gap-2.5 self-stretch rounded-button border border-hairline bg-control px-4 py-3'
+      onPress={() => Toast.hide()}
     >
       <Icon name={TONES[tone].icon} color={TONES[tone].color} />
       <AppText className='shrink'>{message}</AppText>
-    </View>
+    </Pressable>
   )
 }
 
@@ -48,7 +52,7 @@ export function ToastHost() {
     <Toast
       config={toastConfig}
       animationConfig={isMotionReduced ? INSTANT_ANIMATION : undefined}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + 2}
     />
   )
 }
