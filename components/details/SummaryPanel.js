@@ -2,9 +2,9 @@ import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { describeQMargin, formatQ } from '../../localization/detailsText'
 import { listEveningStats } from '../../localization/eveningText'
+import { EveningBadge } from '../evening/EveningBadge'
 import { EveningVerdict } from '../evening/EveningVerdict'
 import { AppText } from '../ui/AppText'
-import { CategoryBadge } from '../ui/CategoryBadge'
 import { Panel } from '../ui/Panel'
 import { StatStrip } from '../ui/StatStrip'
 import { drawQScale, Q_SCALE_HEIGHT } from './drawQScale'
@@ -35,7 +35,7 @@ export function SummaryPanel({ place, evening }) {
   return (
     <Panel className='gap-3 py-4'>
       <View accessible className='flex-row items-center gap-3 px-4'>
-        <CategoryBadge category={evening.category} size={44} />
+        <EveningBadge evening={evening} />
         <EveningVerdict place={place} evening={evening} className='flex-1' />
       </View>
       {evening.visibilityStatus === 'new_crescent' && <QScale evening={evening} />}

@@ -5,16 +5,14 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { describeEvening, listEveningStats } from '../../localization/eveningText'
 import { listEveningEvents } from '../../utils/eveningEvents'
+import { EveningBadge } from '../evening/EveningBadge'
 import { EveningTimeline } from '../evening/EveningTimeline'
 import { EveningVerdict } from '../evening/EveningVerdict'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
-import { CategoryBadge } from '../ui/CategoryBadge'
 import { IconButton } from '../ui/IconButton'
 import { PANEL_CLASS } from '../ui/Panel'
 import { StatStrip } from '../ui/StatStrip'
-
-const NO_CATEGORY_ICONS = { polar_day: 'sunny-outline', moon_circumpolar: 'sync-outline' }
 
 function CardHeader({ place, evening, crescentName, onOpenDetails }) {
   const { t } = useFormatters()
@@ -39,11 +37,7 @@ function CardHeader({ place, evening, crescentName, onOpenDetails }) {
     <View className='gap-2'>
       <View className='flex-row items-center justify-between'>
         <View accessible>
-          <CategoryBadge
-            category={evening.category}
-            size={44}
-            noneIcon={NO_CATEGORY_ICONS[evening.visibilityStatus] ?? 'moon-outline'}
-          />
+          <EveningBadge evening={evening} />
         </View>
         {!isStacked && text}
         <IconButton

@@ -7,11 +7,11 @@ import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { getViewingTime } from '../../utils/evening'
 import { listEveningEvents } from '../../utils/eveningEvents'
 import { computeSkyColors } from '../drawing/skyColors'
+import { EveningBadge } from '../evening/EveningBadge'
 import { EveningTimeline } from '../evening/EveningTimeline'
 import { EveningVerdict } from '../evening/EveningVerdict'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
-import { CategoryBadge } from '../ui/CategoryBadge'
 import { Icon } from '../ui/Icon'
 import { Panel } from '../ui/Panel'
 import { PhaseGlyph } from '../ui/PhaseGlyph'
@@ -88,7 +88,7 @@ export function ReminderSummary({ place, evening, fireAt }) {
       />
       <View className='gap-2.5 px-4 py-3.5'>
         <View accessible className={isStacked ? 'gap-2' : 'flex-row items-center gap-3'}>
-          <CategoryBadge category={evening.category} size={44} />
+          <EveningBadge evening={evening} />
           <EveningVerdict place={place} evening={evening} className='shrink' />
         </View>
         {events.length > 0 && (
