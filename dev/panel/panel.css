@@ -65,6 +65,7 @@
 
 .panel {
   flex: 0 1 820px;
+  align-self: flex-start;
   max-height: 100%;
   padding: 20px 0 10px;
   overflow-y: auto;
