@@ -15,7 +15,7 @@ export default {
     aligned: 'Dans l’axe',
     close: 'Presque',
     onTarget: 'Lune dans le cercle',
-    onPreviewTarget: 'Position de la Lune à {{time}}',
+    onPreviewTarget: 'La Lune à {{time}}',
     belowHorizon: 'Lune sous l’horizon',
     commands: {
       left: 'À gauche',
