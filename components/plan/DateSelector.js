@@ -4,9 +4,9 @@ import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { useToday } from '../../hooks/useNow'
 import { addDays, isSameYear, MAX_DATE, MIN_DATE } from '../../utils/dates'
+import { EveningDateDialog } from '../evening/EveningDateDialog'
 import { colors } from '../theme'
 import { AppText } from '../ui/AppText'
-import { DateDialog } from '../ui/DateDialog'
 import { Icon } from '../ui/Icon'
 import { IconButton } from '../ui/IconButton'
 import { Touchable } from '../ui/Touchable'
@@ -21,11 +21,6 @@ export function DateSelector({ date, timeZone, onChange }) {
   const [isPicking, setIsPicking] = useState(false)
   const isNarrow = useIsNarrow(MIN_WIDTH_WITH_TODAY_TITLE)
   const hasYear = !isSameYear(date, today)
-
-  function confirmDate(pickedDate) {
-    setIsPicking(false)
-    onChange(pickedDate)
-  }
 
   return (
     <View className='flex-row gap-2 px-4 pt-2.5'>
@@ -77,12 +72,11 @@ export function DateSelector({ date, timeZone, onChange }) {
         )}
       </Touchable>
       {isPicking && (
-        <DateDialog
-          title={t('plan.chooseDate')}
+        <EveningDateDialog
           date={date}
           timeZone={timeZone}
-          onConfirm={confirmDate}
-          onCancel={() => setIsPicking(false)}
+          onChange={onChange}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </View>

@@ -3,9 +3,9 @@ import { View } from 'react-native'
 import { useFormatters } from '../../hooks/useFormatters'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { MAX_OFFSET_MIN } from '../../store/forms/reminderSchema'
+import { EveningDateDialog } from '../evening/EveningDateDialog'
 import { AppSlider } from '../ui/AppSlider'
 import { AppText } from '../ui/AppText'
-import { DateDialog } from '../ui/DateDialog'
 import { FieldError } from '../ui/FieldError'
 import { Row } from '../ui/Row'
 import { Section } from '../ui/Section'
@@ -14,11 +14,6 @@ import { Stepper } from '../ui/Stepper'
 function DateField({ date, timeZone, error, onChange }) {
   const { t, formatDate } = useFormatters()
   const [isPicking, setIsPicking] = useState(false)
-
-  function confirmDate(pickedDate) {
-    setIsPicking(false)
-    onChange(pickedDate)
-  }
 
   return (
     <>
@@ -29,12 +24,11 @@ function DateField({ date, timeZone, error, onChange }) {
       />
       <FieldError message={error} className='px-4 pb-3' />
       {isPicking && (
-        <DateDialog
-          title={t('plan.chooseDate')}
+        <EveningDateDialog
           date={date}
           timeZone={timeZone}
-          onConfirm={confirmDate}
-          onCancel={() => setIsPicking(false)}
+          onChange={onChange}
+          onClose={() => setIsPicking(false)}
         />
       )}
     </>
