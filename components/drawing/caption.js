@@ -10,6 +10,11 @@ const BADGE_SIZE = 44
 const BADGE_GAP = 12
 const LINE_GAP = 3
 
+/** The left edge of a box that is `inset` from the side of the image where lines of text start. */
+export function computeBoxLeft({ width, isRtl }, inset, boxWidth) {
+  return isRtl ? width - inset - boxWidth : inset
+}
+
 /** Draws the Yallop letter in a square of `size` whose top left corner is `x`, `y`. */
 export function drawCategoryBadge(canvas, createLabel, { category, x, y, size }) {
   const color = categoryColors[category]
@@ -43,23 +48,23 @@ export function layoutCaption(createLabel, { title, lines, category = 'none', wi
   })
   const textHeight = labels.reduce((sum, label) => sum + label.height + LINE_GAP, 0)
   const height = 2 * PADDING + Math.max(textHeight, BADGE_SIZE) + wordmark.height
-  const getLeft = (inset, boxWidth) => (isRtl ? width - inset - boxWidth : inset)
+  const page = { width, isRtl }
 
   function draw(canvas, top) {
     let y = top + PADDING
     if (hasBadge) {
       drawCategoryBadge(canvas, createLabel, {
         category,
-        x: getLeft(PADDING, BADGE_SIZE),
+        x: computeBoxLeft(page, PADDING, BADGE_SIZE),
         y,
         size: BADGE_SIZE,
       })
     }
     for (const label of labels) {
-      drawLabel(canvas, label, getLeft(textInset, label.width), y)
+      drawLabel(canvas, label, computeBoxLeft(page, textInset, label.width), y)
       y += label.height + LINE_GAP
     }
-    const wordmarkLeft = getLeft(width - PADDING - wordmark.width, wordmark.width)
+    const wordmarkLeft = computeBoxLeft(page, width - PADDING - wordmark.width, wordmark.width)
     drawLabel(canvas, wordmark, wordmarkLeft, top + height - PADDING + LINE_GAP, 0, 1)
   }
 

@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia'
 import { describeMapImage, listLegendEntries } from '../../localization/mapText'
-import { drawCategoryBadge, layoutCaption } from '../drawing/caption'
+import { computeBoxLeft, drawCategoryBadge, layoutCaption } from '../drawing/caption'
 import { drawLabel } from '../drawing/labels'
 import { createStrokePaint } from '../drawing/paints'
 import { renderImage } from '../drawing/renderImage'
@@ -25,12 +25,8 @@ const MAP_FRAME = {
 
 // The image is a stack of blocks, each with a `height` and `draw(canvas, top)`.
 
-/** The left edge of a box that starts `inset` from the edge where lines begin. */
-function getLeft(inset, boxWidth, isRtl) {
-  return isRtl ? WIDTH - inset - boxWidth : inset
-}
-
 function layoutHeading({ heading, subheading }, { createLabel, isRtl }) {
+  const page = { width: WIDTH, isRtl }
   const maxWidth = WIDTH - 2 * PADDING
   const title = createLabel(heading, { size: 20, weight: 'semibold', maxWidth })
   const subtitle = createLabel(subheading, { size: 12, color: colors.textSoft, maxWidth })
@@ -38,8 +34,13 @@ function layoutHeading({ heading, subheading }, { createLabel, isRtl }) {
   return {
     height: subtitleOffset + subtitle.height + PADDING,
     draw(canvas, top) {
-      drawLabel(canvas, title, getLeft(PADDING, title.width, isRtl), top + PADDING)
-      drawLabel(canvas, subtitle, getLeft(PADDING, subtitle.width, isRtl), top + subtitleOffset)
+      drawLabel(canvas, title, computeBoxLeft(page, PADDING, title.width), top + PADDING)
+      drawLabel(
+        canvas,
+        subtitle,
+        computeBoxLeft(page, PADDING, subtitle.width),
+        top + subtitleOffset
+      )
     },
   }
 }
@@ -64,6 +65,7 @@ function layoutMap({ bands, point }, { createLabel }) {
 }
 
 function layoutLegend({ createLabel, formatters, isRtl }) {
+  const page = { width: WIDTH, isRtl }
   const maxWidth = LEGEND_COLUMN_WIDTH - KEY_SIZE - 2 * GAP
   const entries = listLegendEntries(formatters).map(({ category, text }) => ({
     category,
@@ -76,10 +78,10 @@ function layoutLegend({ createLabel, formatters, isRtl }) {
     entries.forEach(({ category, label }, index) => {
       const inset = PADDING + Math.floor(index / LEGEND_ROW_COUNT) * LEGEND_COLUMN_WIDTH
       const y = top + PADDING + (index % LEGEND_ROW_COUNT) * rowHeight
-      const key = { category, x: getLeft(inset, KEY_SIZE, isRtl), y, size: KEY_SIZE }
+      const key = { category, x: computeBoxLeft(page, inset, KEY_SIZE), y, size: KEY_SIZE }
       if (category === 'none') drawNoneSwatch(canvas, key)
       else drawCategoryBadge(canvas, createLabel, key)
-      const labelLeft = getLeft(inset + KEY_SIZE + GAP, label.width, isRtl)
+      const labelLeft = computeBoxLeft(page, inset + KEY_SIZE + GAP, label.width)
       drawLabel(canvas, label, labelLeft, y + KEY_SIZE / 2, 0, 0.5)
     })
     canvas.drawLine(0, top + height, WIDTH, top + height, createStrokePaint(colors.hairline, 1))
