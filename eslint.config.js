@@ -50,6 +50,14 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-restricted-properties': ['error', ...missingHermesProperties],
       'no-restricted-globals': ['error', { name: 'crypto', message: 'Use services.ids.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.name='showToast'] > :matches(Literal, TemplateLiteral):first-child",
+          message: 'Translate the message of showToast with t().',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {
