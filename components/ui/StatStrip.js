@@ -2,12 +2,17 @@ import { View } from 'react-native'
 import { useIsNarrow } from '../../hooks/useIsNarrow'
 import { AppText } from './AppText'
 
+const STACKED_CELL_CLASS = 'flex-row flex-wrap items-center justify-between gap-x-3'
+
+/** A cell shrinks only if one of its `texts` can wrap, since it would otherwise split a word. */
+function getCellClass(texts) {
+  const canWrap = texts.some((text) => text?.includes(' '))
+  return `grow items-center gap-0.5 px-1 ${canWrap ? 'shrink' : ''}`
+}
+
 /** Figures side by side, each `{ label, value }` and an optional `hint`. Large text stacks them. */
 export function StatStrip({ stats }) {
   const isStacked = useIsNarrow()
-  const cellClass = isStacked
-    ? 'flex-row flex-wrap items-center justify-between gap-x-3'
-    : 'shrink grow items-center gap-0.5 px-1'
 
   return (
     <View className={isStacked ? 'gap-2' : 'flex-row'}>
@@ -15,7 +20,7 @@ export function StatStrip({ stats }) {
         <View
           key={label}
           accessible
-          className={`${cellClass} ${index > 0 && !isStacked ? 'border-s border-hairline' : ''}`}
+          className={`${isStacked ? STACKED_CELL_CLASS : getCellClass([label, value, hint])} ${index > 0 && !isStacked ? 'border-s border-hairline' : ''}`}
         >
           <AppText variant='label' className='max-w-full text-center'>
             {label}
