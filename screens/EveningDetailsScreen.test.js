@@ -25,7 +25,7 @@ describe('at Makkah on 2027-02-07', () => {
 
   test('lists where to look at best time, relative to the sunset point', () => {
     expect(
-      screen.getByLabelText(/^18:34, Best time, Height 4\.8°, Direction 2\.1° right/)
+      screen.getByLabelText(/^18:34, Best time, Altitude 4\.8°, Direction 2\.1° right/)
     ).toBeOnTheScreen()
   })
 

@@ -8,6 +8,8 @@ import { Icon } from '../ui/Icon'
 import { LeftToRight } from '../ui/LeftToRight'
 import { Panel } from '../ui/Panel'
 
+const MIN_WIDTH_WITH_TWO_COLUMNS = 360
+
 const MET_STYLE = { icon: 'checkmark-circle', color: colors.accentText }
 const NOT_MET_STYLE = { icon: 'close-circle', color: colors.danger }
 const OPTICS_RESULT_STYLES = {
@@ -51,7 +53,7 @@ function Margin({ margin }) {
 export function CriterionCard({ criterion }) {
   const formatters = useFormatters()
   const { t } = formatters
-  const widthClass = useIsNarrow() ? 'w-full' : 'w-[45%] grow'
+  const widthClass = useIsNarrow(MIN_WIDTH_WITH_TWO_COLUMNS) ? 'w-full' : 'w-[45%] grow'
   const { id, result, isMet, margins } = criterion
   const { icon, color } = OPTICS_RESULT_STYLES[result] ?? (isMet ? MET_STYLE : NOT_MET_STYLE)
 

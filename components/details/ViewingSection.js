@@ -58,7 +58,7 @@ export function ViewingSection({ details }) {
   const { timeZone } = details.place
   const { date } = details.evening
   const columns = [
-    { title: t('details.steps.height'), widthClass: 'w-1/4' },
+    { title: t('details.positions.altitude'), widthClass: 'w-1/4' },
     { title: t('details.steps.direction'), widthClass: 'w-[44%]' },
   ]
 

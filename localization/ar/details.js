@@ -34,7 +34,6 @@ export default {
     picture: 'مسار القمر فوق الأفق من {{startTime}} إلى {{endTime}}.',
     sunsetPoint: 'مغرب الشمس',
     time: 'الوقت',
-    height: 'الارتفاع',
     direction: 'الاتجاه',
     bearing: 'السمت {{azimuth}}',
     left: '{{offset}} يسارًا',

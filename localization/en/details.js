@@ -34,7 +34,6 @@ export default {
     picture: 'The Moon’s path above the horizon from {{startTime}} to {{endTime}}.',
     sunsetPoint: 'Sunset point',
     time: 'Time',
-    height: 'Height',
     direction: 'Direction',
     bearing: 'bearing {{azimuth}}',
     left: '{{offset}} left',

@@ -35,7 +35,6 @@ export default {
     picture: 'Trajectoire de la Lune au-dessus de l’horizon, de {{startTime}} à {{endTime}}.',
     sunsetPoint: 'Couchant',
     time: 'Heure',
-    height: 'Hauteur',
     direction: 'Direction',
     bearing: 'azimut {{azimuth}}',
     left: '{{offset}} gauche',

@@ -34,7 +34,6 @@ export default {
     picture: 'Lintasan Bulan di atas ufuk dari pukul {{startTime}} sampai {{endTime}}.',
     sunsetPoint: 'Titik terbenam',
     time: 'Pukul',
-    height: 'Tinggi',
     direction: 'Arah',
     bearing: 'azimut {{azimuth}}',
     left: '{{offset}} kiri',
