@@ -118,7 +118,7 @@ test('with Photos denied a toast explains, and sharing still works', async () =>
   const { device } = await renderPreview({ device: { permissions: { photos: 'denied' } } })
 
   await pressControl('Save to Photos')
-  expect(screen.getByText(/may not add to your photos/)).toBeOnTheScreen()
+  expect(screen.getByText(/Photo access is off/)).toBeOnTheScreen()
   await pressControl('Share')
 
   const [{ mimeType, bytes }] = device.getState().sharedItems

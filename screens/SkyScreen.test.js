@@ -126,7 +126,7 @@ describe('feedback', () => {
 
     await aimAtBody(services, 'Moon')
 
-    expect(screen.getByLabelText('Aligned, Where the Moon is at 18:34')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Aligned, The Moon at 18:34')).toBeOnTheScreen()
   })
 
   test('"Aligned" in the live view says that the Moon is there', async () => {

@@ -5,7 +5,7 @@ export default {
   missingHint: 'It may have been lost when the phone was restored or cleaned up.',
   saveToPhotos: 'Save to Photos',
   savedToPhotos: 'Saved to Photos',
-  photosDenied: 'Moonrim may not add to your photos. Allow it in Settings, or use Share.',
+  photosDenied: 'Photo access is off for Moonrim. Allow it in Settings, or use Share.',
   photosFailed: 'The picture could not be saved to Photos. Check that the phone has free space.',
   cameraFailed: 'The camera could not take the picture. Try again.',
   writeFailed: 'The capture could not be saved. Check that the phone has free space.',

@@ -15,7 +15,7 @@ export default {
     aligned: 'Aligned',
     close: 'Close',
     onTarget: 'The Moon is inside the ring',
-    onPreviewTarget: 'Where the Moon is at {{time}}',
+    onPreviewTarget: 'The Moon at {{time}}',
     belowHorizon: 'The Moon is below the horizon',
     commands: { left: 'Turn left', right: 'Turn right', up: 'Tilt up', down: 'Tilt down' },
     steps: {
