@@ -6,6 +6,8 @@ import { expect, test } from './appFixture'
 const DUSK_MS = Date.parse('2027-02-07T18:30:00+03:00')
 const AIM_AT_MOON = { azimuthDeg: 252.3, altitudeDeg: 4.8, rollDeg: 0 }
 const WHOLE_IMAGE = { left: 0, top: 0, right: 1, bottom: 1 }
+/** Just below the horizon, where a capture without the camera picture is almost black. */
+const HILLS_REGION = { ...WHOLE_IMAGE, top: 0.61, bottom: 0.66 }
 const CAPTION_REGION = { ...WHOLE_IMAGE, top: 0.82 }
 const CROSSHAIR_REGION = { left: 0.42, top: 0.46, right: 0.58, bottom: 0.54 }
 
@@ -76,7 +78,7 @@ test('a saved capture holds the camera picture and the annotations', async ({ ap
 
   const bytes = await saveCapture({ app, page })
 
-  expect(await countPixels(page, bytes, CAMERA_PICTURE_COLORS.hills, WHOLE_IMAGE)).toBeGreaterThan(
+  expect(await countPixels(page, bytes, CAMERA_PICTURE_COLORS.hills, HILLS_REGION)).toBeGreaterThan(
     2000
   )
   expect(await countPixels(page, bytes, colors.accentText, CROSSHAIR_REGION)).toBeGreaterThan(500)

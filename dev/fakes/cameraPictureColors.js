@@ -1,4 +1,4 @@
-/** No part of the app draws in the colour of `hills`, so a pixel test can identify the picture. */
+/** The app draws nothing like `hills` below the horizon, so a pixel test can identify the picture. */
 export const CAMERA_PICTURE_COLORS = {
   sky: ['#0a1c33', '#16385a', '#38637f', '#8b9591', '#d9a56e', '#e8834a'],
   cloud: '#4a3f5699',
