@@ -49,7 +49,7 @@ async function renderFrame({ isOverCamera = false, rollDeg = 0, brightLimbDeg = 
       VIEWPORT.height / 2 + dy,
       imageInfo
     )
-    return { isLit: red > 220, isClear: alpha === 0 }
+    return { isLit: red > 220, isClear: alpha === 0, isDark: red < 20 && alpha > 128 }
   }
 }
 
@@ -83,6 +83,13 @@ test('over the camera image nothing is painted where the real Moon is', async ()
 
   const pixels = [-6, 0, 6].flatMap((dx) => [-6, 0, 6].map((dy) => getPixel(dx, dy)))
   expect(pixels.every((pixel) => pixel.isClear)).toBe(true)
+})
+
+test('over the camera image the label of the Moon has a dark backdrop', async () => {
+  const getPixel = await renderFrame({ isOverCamera: true })
+
+  // In this narrow viewport the label is on the left, and ends 66 points from the Moon.
+  expect(getPixel(-65, 0).isDark).toBe(true)
 })
 
 // A browser runs any function in a worklet, so only a phone would show these faults.
