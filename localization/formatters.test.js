@@ -105,3 +105,10 @@ describe('dates', () => {
     expect(formatHijriDate('2027-02-07', { hasYear: true })).toBe('1 Ramadan 1448')
   })
 })
+
+test.each([
+  [23.34, '23.3 h'],
+  [465.04, '465 h'],
+])('%s hours read as "%s"', (hours, expectedText) => {
+  expect(createTestFormatters().formatHours(hours)).toBe(expectedText)
+})

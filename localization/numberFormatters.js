@@ -3,6 +3,8 @@ import { METRES_PER_FOOT } from '../utils/units'
 
 const MINUS_SIGN = '−'
 const MAX_AGE_IN_HOURS = 72
+/** From this many hours on, a tenth of an hour is not shown. */
+const MIN_WHOLE_HOURS = 100
 
 /** Numbers, angles and durations. Digits are ASCII in every language. */
 export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit }) {
@@ -98,7 +100,7 @@ export function createNumberFormatters({ t, keepOrder, angleUnit, elevationUnit 
   }
 
   function formatHours(hours) {
-    return t('format.hours', { value: formatNumber(hours, 1) })
+    return t('format.hours', { value: formatNumber(hours, hours < MIN_WHOLE_HOURS ? 1 : 0) })
   }
 
   function formatDistance(distanceKm) {

@@ -10,10 +10,17 @@ const MIN_WIDTH_WITHOUT_PERIOD = 340
 export function LargeTime({ timeMs, timeZone, className }) {
   const { digits, period } = useFormatters().formatTimeParts(timeMs, timeZone)
   const isNarrow = useIsNarrow(period ? MIN_WIDTH_WITH_PERIOD : MIN_WIDTH_WITHOUT_PERIOD)
+  // On the smallest phones, '10:41 pm' fits a third of a card only in proportional digits.
+  const isCondensed = useIsNarrow(MIN_WIDTH_WITHOUT_PERIOD) && Boolean(period)
   return (
-    <AppText variant={isNarrow ? 'title' : 'time'} weight='light' isTabular className={className}>
+    <AppText
+      variant={isNarrow ? 'title' : 'time'}
+      weight='light'
+      isTabular={!isCondensed}
+      className={className}
+    >
       {digits}
-      {period && <AppText variant='hint'> {period}</AppText>}
+      {period && <AppText variant={isCondensed ? 'caption' : 'hint'}> {period}</AppText>}
     </AppText>
   )
 }
