@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from 'react'
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { describeFeedback } from '../localization/skyText'
-import { computeAim, MAX_ALIGNED_OFFSET_DEG } from '../utils/alignment'
+import { computeAim, MAX_ALIGNED_OFFSET_DEG } from '../utils/sky/alignment'
 import { useFormatters } from './useFormatters'
 import { useServices } from './useServices'
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
-import { computeCalendarMonth } from '../utils/calendarMonth'
-import { createCalendarSystem } from '../utils/calendarSystems'
+import { computeCalendarMonth } from '../utils/calendar/calendarMonth'
+import { createCalendarSystem } from '../utils/calendar/calendarSystems'
 import { clampDate } from '../utils/dates'
 import { useSetting } from './useAppStore'
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { createPinDraft } from '../utils/placeDrafts'
+import { createPinDraft } from '../utils/places/placeDrafts'
 import { useFormatters } from './useFormatters'
 
 /** Returns `createPinDraft(position)`, which names the draft in the app's language. */

@@ -7,7 +7,7 @@ import {
 } from '../store/forms/logDraft'
 import { logSchema } from '../store/forms/logSchema'
 import { validateForm } from '../store/forms/validateForm'
-import { getCaptionTime } from '../utils/logs'
+import { getCaptionTime } from '../utils/log/logs'
 import { useActivePlace, useAppStore, useStoreApi } from './useAppStore'
 import { useNow } from './useNow'
 import { useServices } from './useServices'

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { createStore } from 'zustand/vanilla'
-import { createPoseFilter } from '../utils/poseFilter'
+import { createPoseFilter } from '../utils/sky/poseFilter'
 import { useServices } from './useServices'
 
 const FIRST_SAMPLE_TIMEOUT_MS = 3000

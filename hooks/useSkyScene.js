@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { DAY_MS } from '../utils/dates'
-import { computeDeclinationDeg } from '../utils/declination'
-import { computeSkyScene, isSunInSight } from '../utils/skyScene'
+import { computeDeclinationDeg } from '../utils/sky/declination'
+import { computeSkyScene, isSunInSight } from '../utils/sky/skyScene'
 
 /** The sky at `place` for `skyTime`, a result of `useSkyTime`. */
 export function useSkyScene(place, { evening, timeMs, nowMs }) {

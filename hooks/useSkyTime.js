@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react'
 import { useNavigation } from '@react-navigation/native'
 import { computeEvening, getViewingTime } from '../utils/evening'
 import { getEveningDate } from '../utils/localTime'
-import { computeSkyTimeRange } from '../utils/skyTimeRange'
+import { computeSkyTimeRange } from '../utils/sky/skyTimeRange'
 import { useNow } from './useNow'
 
 /** The Moon moves 0.06° in this time. */

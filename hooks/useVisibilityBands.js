@@ -1,6 +1,10 @@
 import { useEffect, useState } from 'react'
 import { runInSlices } from '../utils/runInSlices'
-import { FINAL_STEP_DEG, generateVisibilityBands, PREVIEW_STEP_DEG } from '../utils/visibilityBands'
+import {
+  FINAL_STEP_DEG,
+  generateVisibilityBands,
+  PREVIEW_STEP_DEG,
+} from '../utils/visibilityMap/visibilityBands'
 
 /**
  * The bands of `selectedDate`: null at first, then a preview, then final. Afterwards it prepares a

@@ -1,6 +1,6 @@
 // The sentences and figures of the Evening details screen.
 import { normalizeSignedDeg } from '../astronomy/angles'
-import { findNearestCategory } from '../utils/qScale'
+import { findNearestCategory } from '../utils/details/qScale'
 
 const Q_FRACTION_DIGITS = 3
 const MIN_SIDE_OFFSET_DEG = 0.05

@@ -3,7 +3,7 @@ import { computeObservation } from '../astronomy/observation'
 import { computeMoonAgeHours } from '../astronomy/phases'
 import { computeEvening } from '../utils/evening'
 import { getEveningDate, getLocalDate } from '../utils/localTime'
-import { findSightingConflict, SIGHTING_TIME_FIELDS } from '../utils/logs'
+import { findSightingConflict, SIGHTING_TIME_FIELDS } from '../utils/log/logs'
 import { describeSightingConflict, describeSkyCondition, formatPlaceName } from './logText'
 
 const COORDINATE_FRACTION_DIGITS = 4

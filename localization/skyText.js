@@ -1,7 +1,7 @@
 // The sentences of Sky, and the caption of its captures.
 import { getVisibleBestTime } from '../utils/evening'
 import { roundToMinute } from '../utils/localTime'
-import { getCaptionTime } from '../utils/logs'
+import { getCaptionTime } from '../utils/log/logs'
 import { describeEvening } from './eveningText'
 
 function formatMoonAngles({ altitudeDeg, azimuthDeg }, { formatAngle, formatAzimuth }) {

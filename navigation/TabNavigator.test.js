@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { advanceTime, openTab, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
 import * as moonDay from '../utils/moonDay'
-import * as skyScene from '../utils/skyScene'
+import * as skyScene from '../utils/sky/skyScene'
 
 afterEach(() => jest.restoreAllMocks())
 

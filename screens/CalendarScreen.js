@@ -16,7 +16,7 @@ import { useToday } from '../hooks/useNow'
 import { useOpenPlan } from '../hooks/useOpenPlan'
 import { useServices } from '../hooks/useServices'
 import { formatMonthTitle } from '../localization/calendarText'
-import { CALENDAR_IDS } from '../utils/calendarSystems'
+import { CALENDAR_IDS } from '../utils/calendar/calendarSystems'
 
 export function CalendarScreen() {
   const formatters = useFormatters()

@@ -10,7 +10,7 @@ import { StackScreen } from '../components/ui/StackScreen'
 import { useActivePlace, useSetting } from '../hooks/useAppStore'
 import { useFormatters } from '../hooks/useFormatters'
 import { describeNearbyVenus } from '../localization/eveningText'
-import { computeEveningDetails } from '../utils/eveningDetails'
+import { computeEveningDetails } from '../utils/details/eveningDetails'
 
 export function EveningDetailsScreen() {
   const formatters = useFormatters()

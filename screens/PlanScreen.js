@@ -14,7 +14,7 @@ import { Notice } from '../components/ui/Notice'
 import { useActivePlace, useAppStore, useSetting } from '../hooks/useAppStore'
 import { useFormatters } from '../hooks/useFormatters'
 import { describeNearbyVenus, formatCrescentName } from '../localization/eveningText'
-import { computePlan } from '../utils/plan'
+import { computePlan } from '../utils/plan/plan'
 
 export function PlanScreen({ navigation }) {
   const formatters = useFormatters()

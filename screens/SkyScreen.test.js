@@ -4,7 +4,7 @@ import { CAPE_TOWN, TROMSO } from '../tests/records'
 import { advanceTime, openTab, pressControl, renderApp, setDeviceState } from '../tests/renderApp'
 import { aimAtBody, aimPhone, CAMERA_ON, moveSlider, renderSky } from '../tests/skyActions'
 import { computeApparentPosition } from '../tests/skyReference'
-import * as declination from '../utils/declination'
+import * as declination from '../utils/sky/declination'
 
 const parseTime = (time) => Date.parse(`2027-02-07T${time}+03:00`)
 const SUN_WARNING = /Never point binoculars/

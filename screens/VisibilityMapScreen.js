@@ -15,7 +15,7 @@ import { useFormatters } from '../hooks/useFormatters'
 import { useOpenPlan } from '../hooks/useOpenPlan'
 import { useVisibilityBands } from '../hooks/useVisibilityBands'
 import { isSupportedDate } from '../utils/dates'
-import { computeMapEvening, findMapEvenings } from '../utils/mapEvenings'
+import { computeMapEvening, findMapEvenings } from '../utils/visibilityMap/mapEvenings'
 
 function VisibilityMap({ place, planDate }) {
   const { t, formatDate } = useFormatters()

@@ -8,7 +8,7 @@ import { LunationCard } from '../components/year/LunationCard'
 import { useActivePlace, useSetting } from '../hooks/useAppStore'
 import { useToday } from '../hooks/useNow'
 import { useOpenPlan } from '../hooks/useOpenPlan'
-import { getLunationDate } from '../utils/calendarMonth'
+import { getLunationDate } from '../utils/calendar/calendarMonth'
 import { clampDate, splitDate } from '../utils/dates'
 import { listLunations } from '../utils/lunations'
 

@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon'
 import { resolveTimeZone } from './timeZones'
-import { searchTimeZones } from './timeZoneSearch'
+import { searchTimeZones } from './places/timeZoneSearch'
 
 function removeFromZoneData(unknownZone) {
   jest.spyOn(IANAZone, 'create').mockImplementation((id) => ({ isValid: id !== unknownZone }))

@@ -1,7 +1,7 @@
 // The camera preview and the gradient are native views that no Skia snapshot includes, so a capture
 // paints its background again, under the same overlay code as the live view.
 import { FilterMode, MipmapMode, Skia } from '@shopify/react-native-skia'
-import { computeStillRotationDeg } from '../../utils/stillRotation'
+import { computeStillRotationDeg } from '../../utils/sky/stillRotation'
 import { createVerticalGradientPaint } from '../drawing/gradients'
 import { createFillPaint } from '../drawing/paints'
 import { renderImage } from '../drawing/renderImage'

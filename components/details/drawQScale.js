@@ -1,6 +1,6 @@
 import { Skia } from '@shopify/react-native-skia'
 import { formatQ } from '../../localization/detailsText'
-import { computeQScaleFraction, Q_SCALE_SEGMENTS } from '../../utils/qScale'
+import { computeQScaleFraction, Q_SCALE_SEGMENTS } from '../../utils/details/qScale'
 import { drawLabel } from '../drawing/labels'
 import { createFillPaint } from '../drawing/paints'
 import { LATIN_FAMILIES } from '../fonts'

@@ -1,7 +1,7 @@
 import { useMemo } from 'react'
 import { useAppStore } from '../../hooks/useAppStore'
 import { useFormatters } from '../../hooks/useFormatters'
-import { summarizeLogs } from '../../utils/logSummary'
+import { summarizeLogs } from '../../utils/log/logSummary'
 import { Panel } from '../ui/Panel'
 import { StatStrip } from '../ui/StatStrip'
 

@@ -1,6 +1,6 @@
 // What the picker draws on the land outline: the pin, and city names to find one's way by.
 import { Skia } from '@shopify/react-native-skia'
-import { getCity, listCityIndexes } from '../../utils/cities'
+import { getCity, listCityIndexes } from '../../utils/places/cities'
 import { drawLabel } from '../drawing/labels'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { colors } from '../theme'

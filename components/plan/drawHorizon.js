@@ -1,6 +1,6 @@
 // Plan's picture of the horizon. The screen and the shared image both draw it with `drawHorizon`.
 import { Skia } from '@shopify/react-native-skia'
-import { createHorizonView } from '../../utils/horizonView'
+import { createHorizonView } from '../../utils/plan/horizonView'
 import { createLabelLayer } from '../drawing/createLabelLayer'
 import { drawTwilightSky } from '../drawing/drawTwilightSky'
 import { createVerticalGradientPaint } from '../drawing/gradients'

@@ -1,5 +1,5 @@
 import { normalizeDeg } from '../../astronomy/angles'
-import { chooseTickStepDeg, listTicksDeg } from '../../utils/horizonView'
+import { chooseTickStepDeg, listTicksDeg } from '../../utils/plan/horizonView'
 import { createStrokePaint } from '../drawing/paints'
 import { applyOpacity, colors } from '../theme'
 

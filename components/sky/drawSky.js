@@ -1,6 +1,6 @@
 // Paints Sky's overlay, for the live view on the UI thread and for a capture on the JavaScript one.
 import { ClipOp, createPicture, PointMode, Skia } from '@shopify/react-native-skia'
-import { layoutSky, MOON_RADIUS, PLANET_RADIUS, SUN_RADIUS } from '../../utils/skyLayout'
+import { layoutSky, MOON_RADIUS, PLANET_RADIUS, SUN_RADIUS } from '../../utils/sky/skyLayout'
 import { drawLabel } from '../drawing/labels'
 
 const SUNSET_MARKER_RADIUS = 6

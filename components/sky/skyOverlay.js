@@ -1,8 +1,8 @@
 // The Skia objects that `drawSky` needs. They are built on the JavaScript thread when the time, the
 // language or the camera changes, so that a frame allocates no paint, shader or text.
 import { createPicture, Skia } from '@shopify/react-native-skia'
-import { COMPASS_LABEL_STEP_DEG, COMPASS_POINT_STEP_DEG } from '../../utils/compassLayout'
-import { MOON_RADIUS } from '../../utils/skyLayout'
+import { COMPASS_LABEL_STEP_DEG, COMPASS_POINT_STEP_DEG } from '../../utils/sky/compassLayout'
+import { MOON_RADIUS } from '../../utils/sky/skyLayout'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { createRadialGradientPaint, createVerticalGradientPaint } from '../drawing/gradients'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'

@@ -1,5 +1,5 @@
 // Chooses, among a city's GeoNames names, those to show and those to search.
-import { normalizeSearchText } from '../../utils/searchText.js'
+import { normalizeSearchText } from '../../utils/places/searchText.js'
 
 const LARGE_CITY_POPULATION = 1_000_000
 /** A city with this many alternate names has exonyms that people use, such as Florence. */

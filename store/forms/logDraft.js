@@ -2,7 +2,7 @@
 // marks an `observedAt` that was read from the clock and not chosen by the user.
 import { addDays } from '../../utils/dates'
 import { convertLocalTimeToInstant, getLocalTime } from '../../utils/localTime'
-import { SIGHTING_TIME_FIELDS } from '../../utils/logs'
+import { SIGHTING_TIME_FIELDS } from '../../utils/log/logs'
 import { parseGroupedNumber } from '../../utils/typedNumbers'
 
 const AVERAGE_SKY_CONDITION = 3

@@ -1,7 +1,7 @@
 // The rules of the Log Editor and of the report, on the draft of logDraft.js.
 import { number, object, string } from 'yup'
 import { MINUTE_MS } from '../../utils/dates'
-import { isSighting } from '../../utils/logs'
+import { isSighting } from '../../utils/log/logs'
 import { normalizeTypedText, parseGroupedNumber } from '../../utils/typedNumbers'
 import { createTextSchema } from './validateForm'
 
