@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate'
-import { findSupportedZone } from '../../utils/timeZones'
+import { resolveTimeZone } from '../../utils/timeZones'
 import { COLLECTIONS, SINGLETONS } from '../initialState'
 import { findInvalidField, isInstant } from '../recordShapes'
 import {
@@ -45,7 +45,8 @@ function checkRecord(kind, record) {
 
 /** The phone that wrote the backup may know a newer id for a zone than this one does. */
 function adaptTimeZone(place) {
-  return { ...place, timeZone: findSupportedZone(place?.timeZone) }
+  if (typeof place?.timeZone !== 'string') return place
+  return { ...place, timeZone: resolveTimeZone(place.timeZone, place.lon) }
 }
 
 function readRecords(reader, entriesByName, { kind, name }) {

@@ -156,16 +156,19 @@ test.each([
   }
 })
 
-test('a zone id that this phone lacks becomes its older equivalent', async () => {
-  const kyivBytes = await buildBackupBytes({ places: [buildPlace({ timeZone: 'Europe/Kyiv' })] })
+test.each([
+  ['its older equivalent', 'Europe/Kyiv', 'Europe/Kiev'],
+  ['the fixed offset of its longitude', 'Asia/Aden', 'Etc/GMT-3'],
+])('a zone id that this phone lacks becomes %s', async (_, timeZone, expectedZone) => {
+  const zoneBytes = await buildBackupBytes({ places: [buildPlace({ timeZone })] })
   const { create } = IANAZone
   const createSpy = jest
     .spyOn(IANAZone, 'create')
-    .mockImplementation((id) => create(id === 'Europe/Kyiv' ? 'Unknown' : id))
+    .mockImplementation((id) => create(id === timeZone ? 'Unknown' : id))
 
-  const { records } = await readBackupBytes(kyivBytes).finally(() => createSpy.mockRestore())
+  const { records } = await readBackupBytes(zoneBytes).finally(() => createSpy.mockRestore())
 
-  expect(records.places[0].timeZone).toBe('Europe/Kiev')
+  expect(records.places[0].timeZone).toBe(expectedZone)
 })
 
 test('progress rises to 1', async () => {
