@@ -17,10 +17,10 @@ import { useCloseEditor } from '../hooks/useCloseEditor'
 import { useFormatters } from '../hooks/useFormatters'
 import { usePermission } from '../hooks/usePermission'
 import { useReminderForm } from '../hooks/useReminderForm'
-import { MAX_NOTE_LENGTH } from '../store/forms/reminderSchema'
+import { MAX_NOTE_LENGTH, MAX_OFFSET_MIN } from '../store/forms/reminderSchema'
 
 export function ReminderEditorScreen({ navigation, route }) {
-  const { t, formatDateTime } = useFormatters()
+  const { t, formatDateTime, formatDuration } = useFormatters()
   const reminderId = route.params?.reminderId
   const form = useReminderForm(reminderId)
   const { draft, place, evening, fireAt, errors, updateDraft } = form
@@ -28,7 +28,8 @@ export function ReminderEditorScreen({ navigation, route }) {
   const [isSaving, setIsSaving] = useState(false)
   const { isClosing, closeEditor } = useCloseEditor(() => navigation.goBack())
 
-  const formatError = (key) => t(key, { limit: MAX_NOTE_LENGTH })
+  const formatError = (key) =>
+    t(key, { limit: MAX_NOTE_LENGTH, maxOffset: formatDuration(MAX_OFFSET_MIN) })
 
   /** Returns whether the form is valid at this instant, and shows the error if it is not. */
   function checkForm() {

@@ -19,6 +19,7 @@ export default {
     timePassed: 'فات الوقت',
     timePassedHint: 'اختر تاريخًا لاحقًا، أو مدة أقصر قبل الغروب.',
     noSunset: 'لا غروب للشمس هنا في هذا التاريخ. اختر تاريخًا آخر.',
+    offsetOutOfRange: 'اختر وقتًا يسبق الغروب بمدة لا تزيد على {{maxOffset}}.',
     noteTooLong: 'اختصر الملاحظة. أقصى عدد للأحرف {{limit}}.',
   },
   deletion: {

@@ -19,6 +19,7 @@ export default {
     timePassed: 'Time has passed',
     timePassedHint: 'Choose a later date, or less time before sunset.',
     noSunset: 'There is no sunset here on this date. Choose another date.',
+    offsetOutOfRange: 'Choose a time up to {{maxOffset}} before sunset.',
     noteTooLong: 'Shorten the note to {{limit}} characters.',
   },
   deletion: {

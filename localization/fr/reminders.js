@@ -20,6 +20,7 @@ export default {
     timePassedHint:
       'Choisissez une date ultérieure ou un délai plus court avant le coucher du Soleil.',
     noSunset: 'Il n’y a pas de coucher du Soleil ici à cette date. Choisissez-en une autre.',
+    offsetOutOfRange: 'Choisissez un délai de {{maxOffset}} au plus avant le coucher du Soleil.',
     noteTooLong: 'Limitez la note à {{limit}} caractères.',
   },
   deletion: {

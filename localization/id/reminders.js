@@ -20,6 +20,7 @@ export default {
     timePassedHint:
       'Pilih tanggal berikutnya, atau waktu yang lebih dekat dengan Matahari terbenam.',
     noSunset: 'Tidak ada Matahari terbenam di sini pada tanggal ini. Pilih tanggal lain.',
+    offsetOutOfRange: 'Pilih waktu paling lama {{maxOffset}} sebelum Matahari terbenam.',
     noteTooLong: 'Persingkat keterangan menjadi {{limit}} karakter.',
   },
   deletion: {
