@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import Papa from 'papaparse'
 import { buildLog } from '../../tests/records'
 import { pressControl, renderApp } from '../../tests/renderApp'
 
@@ -20,4 +21,18 @@ test('without logs, the card says that there is nothing to export', async () => 
   await pressControl('Settings')
 
   expect(screen.getByText('There are no logs to export yet')).toBeOnTheScreen()
+})
+
+test('an export that fails while the CSV is built can be started again', async () => {
+  await renderApp({ logs: [buildLog()] })
+  await pressControl('Settings')
+  const unparseSpy = jest.spyOn(Papa, 'unparse').mockImplementation(() => {
+    throw new RangeError('Invalid string length')
+  })
+
+  await pressControl(/^Export logs as CSV/)
+  unparseSpy.mockRestore()
+
+  expect(screen.getByText(/could not be shared/)).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: /^Export logs as CSV/ })).toBeEnabled()
 })

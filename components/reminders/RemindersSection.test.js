@@ -70,3 +70,15 @@ test('warns while notifications are denied, and leads to the system settings', a
 
   expect(device.getState().openedSettings).toEqual(['app'])
 })
+
+test('after quick taps on two reminders, Delete removes the one that the editor shows', async () => {
+  await renderSettings({ reminders: [FIRED_REMINDERS[0], buildReminder()] })
+  const secondRow = screen.getByRole('button', { name: /^Thu 7 Jan/ })
+  await pressControl(/^Sun 7 Feb/)
+  fireEvent.press(secondRow)
+
+  await pressControl('Delete reminder')
+  await pressControl('Delete')
+
+  expect(listReminderTimes()).toEqual(['Thu 7 Jan, 17:25'])
+})
