@@ -17,11 +17,11 @@ test('a full report reads as a message', () => {
     witnessCount: 3,
   }
 
-  expect(buildReport(log, { observerName: 'Maryam Idris' }).split('\n')).toEqual([
+  expect(buildReport(log, { observerName: 'Test observer' }).split('\n')).toEqual([
     'Crescent observation report',
     'Result: Seen by eye',
     '',
-    'Observer: Maryam Idris',
+    'Observer: Test observer',
     'Place: Makkah',
     'Coordinates: 21.4225°\u00a0N, 39.8262°\u00a0E',
     'Date: Sunday 7 February 2027',

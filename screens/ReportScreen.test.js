@@ -18,24 +18,24 @@ async function renderReport() {
 
 test('the text that is shared is the text that was shown', async () => {
   const { device } = await renderReport()
-  await enterText(NAME_LABEL, 'Maryam')
+  await enterText(NAME_LABEL, 'Test observer')
   const shownText = screen.getByText(/^Crescent observation report/).props.children
 
   await pressControl('Share report')
 
-  expect(shownText).toContain('Observer: Maryam')
+  expect(shownText).toContain('Observer: Test observer')
   expect(device.getState().sharedItems).toEqual([{ text: shownText }])
 })
 
 test('the name of the observer is remembered after a restart', async () => {
   const services = await renderReport()
-  await enterText(NAME_LABEL, 'Maryam')
+  await enterText(NAME_LABEL, 'Test observer')
 
   await restartApp(services)
   await openTab('Log')
   await openReport()
 
-  expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Maryam')
+  expect(screen.getByLabelText(NAME_LABEL)).toHaveDisplayValue('Test observer')
 })
 
 test('a name that is too long shows an error and blocks sharing', async () => {

@@ -106,7 +106,7 @@ test('editor and report', async ({ app, page }) => {
   await app.press(app.t('common.cancel'))
 
   await app.press(app.t('log.report'))
-  await page.getByLabel(app.t('report.name')).fill('Maryam Idris')
+  await page.getByLabel(app.t('report.name')).fill('Test observer')
   await app.saveScrollingScreenshots('log-report')
 })
 

@@ -46,14 +46,16 @@ describe('merging', () => {
   })
 
   test('brings the preferences to a newly onboarded phone and keeps its place', async () => {
-    const bytes = await buildBackupBytes({ appState: buildAppState({ observerName: 'Maryam' }) })
+    const bytes = await buildBackupBytes({
+      appState: buildAppState({ observerName: 'Test observer' }),
+    })
     const phone = await createEmptyPhone()
     const place = await phone.store.getState().activatePlace(LONDON)
 
     await restoreBackupBytes(phone, bytes)
 
     const { appState } = await phone.loadStateAfterRestart()
-    expect(appState).toMatchObject({ observerName: 'Maryam', activePlaceId: place.id })
+    expect(appState).toMatchObject({ observerName: 'Test observer', activePlaceId: place.id })
   })
 
   test('opens an empty app on today, not on the plan date of an old backup', async () => {

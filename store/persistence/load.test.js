@@ -22,7 +22,7 @@ describe('load', () => {
     const state = (await loadStore(services)).getState()
 
     expect(state.unreadableKeys).toEqual([])
-    expect(state.appState).toMatchObject({ onboarded: true, hijriAdjust: -1, observerName: 'مريم' })
+    expect(state.appState).toMatchObject({ onboarded: true, hijriAdjust: -1, observerName: 'راصد' })
     expect(state.tuning.azOffsetDeg).toBe(5)
     expect(Object.values(state.places)).toMatchObject([{ name: 'مكة', elevationM: 277 }])
     expect(Object.values(state.captures)).toMatchObject([{ savedToPhotos: true }])
