@@ -50,6 +50,11 @@ function layoutTrack(projection, track) {
   return segmentEnds
 }
 
+function computeCrosshairRadius({ focalLength }) {
+  'worklet'
+  return focalLength * Math.tan(convertToRadians(MAX_ALIGNED_OFFSET_DEG))
+}
+
 /** `side` is 1 when the phase and the label are on the Moon's right, and −1 at the right edge. */
 function layoutMoon(projection, moon, label, isOverCamera) {
   'worklet'
@@ -58,7 +63,11 @@ function layoutMoon(projection, moon, label, isOverCamera) {
   if (!point || !probe) return null
 
   const phaseOffset = isOverCamera ? PHASE_OFFSET : 0
-  const labelOffset = phaseOffset + MOON_RADIUS + LABEL_GAP
+  const crosshairRadius = computeCrosshairRadius(projection)
+  // The label of a Moon inside the crosshair's ring starts outside that ring.
+  const isInRing = Math.hypot(point.x, point.y) <= crosshairRadius
+  const ringClearance = isInRing ? crosshairRadius - point.x : 0
+  const labelOffset = Math.max(phaseOffset + MOON_RADIUS, ringClearance) + LABEL_GAP
   const side = point.x + labelOffset + label.width > projection.halfWidth ? -1 : 1
   // Away from the centre of a perspective view, the direction of the zenith leans inwards.
   const zenithDeg = computeBearingDeg(probe.x - point.x, probe.y - point.y)
@@ -175,7 +184,7 @@ export function layoutSky(aim, { scene, viewport, labels, isOverCamera }) {
     horizonY,
     glowTopY: projectAltitude(projection, GLOW_ALTITUDE_DEG),
     sunGlowCenter: projectPosition(projection, scene.sun.azimuthDeg, 0),
-    crosshairRadius: projection.focalLength * Math.tan(convertToRadians(MAX_ALIGNED_OFFSET_DEG)),
+    crosshairRadius: computeCrosshairRadius(projection),
     ticks: compass.ticks,
     trackSegmentEnds: layoutTrack(projection, scene.track),
     labelBoxes: layoutLabels(labels, markers, compass.labelBoxes, (box) =>

@@ -34,6 +34,12 @@ test('a Moon under the crosshair is at the origin and needs no arrow', () => {
   })
 })
 
+test("the label of an aligned Moon starts outside the crosshair's ring", () => {
+  const { markers, crosshairRadius } = layoutPose({ azimuthDeg: 261.5 })
+
+  expect(markers.moon.labelBox.x).toBeGreaterThan(crosshairRadius)
+})
+
 test.each([
   ['beyond the right edge', { azimuthDeg: 230 }, 90],
   ['behind, nearer by the right', { azimuthDeg: 90 }, 90],
