@@ -11,5 +11,7 @@ export function formatPreciseCoordinates(position, { formatCoordinates }) {
 export function formatTimeZone(timeZone, timeMs, { t, formatUtcOffset, keepOrder }) {
   const offset = formatUtcOffset(timeMs, timeZone)
   if (isFixedOffsetZone(timeZone)) return offset
-  return t('places.timeZoneValue', { zone: keepOrder(timeZone.replaceAll('_', ' ')), offset })
+  // A three-part id can be wider than a line, so a zero-width space lets it wrap before its city.
+  const zone = timeZone.replaceAll('_', ' ').replace(/\/.+\//, '$&\u200b')
+  return t('places.timeZoneValue', { zone: keepOrder(zone), offset })
 }
