@@ -6,7 +6,7 @@ export function ButtonRow({ children }) {
   return (
     <View className='flex-row flex-wrap gap-2.5'>
       {Children.toArray(children).map((child) => (
-        <View key={child.key} className='min-w-[45%] max-w-full grow'>
+        <View key={child.key} className='min-w-[36%] max-w-full grow'>
           {child}
         </View>
       ))}
