@@ -8,7 +8,6 @@ import { LunationCard } from '../components/year/LunationCard'
 import { useActivePlace, useSetting } from '../hooks/useAppStore'
 import { useToday } from '../hooks/useNow'
 import { useOpenPlan } from '../hooks/useOpenPlan'
-import { getLunationDate } from '../utils/calendar/calendarMonth'
 import { clampDate, splitDate } from '../utils/dates'
 import { listLunations } from '../utils/lunations'
 
@@ -24,9 +23,7 @@ export function YearAheadScreen() {
     () => listLunations(place, fromDate, LUNATION_COUNT, hijriAdjust),
     [place, fromDate, hijriAdjust]
   )
-  const years = lunations.map(
-    (lunation) => splitDate(getLunationDate(lunation, place.timeZone)).year
-  )
+  const years = lunations.map((lunation) => splitDate(lunation.date).year)
 
   return (
     <StackScreen title={t('year.title')}>

@@ -1,5 +1,5 @@
 // A lunation runs from one conjunction to the next. Its first crescent is its first evening in
-// category A to C at the place, provided that the Moon is still a crescent: less than half lit.
+// category A to C at the place, provided that the Moon is still a crescent: at most half lit.
 import { findNextNewMoon, findPreviousNewMoon } from '../astronomy/phases'
 import { addDays, MAX_DATE } from './dates'
 import { computeEvening, isVisibleCategory } from './evening'
@@ -27,7 +27,7 @@ function listCrescentEvenings(place, startDate) {
   }
 }
 
-/** Returns the lunation with the `date` that orders and names it. */
+/** `date` orders and names the lunation: that of its first crescent, or else of its conjunction. */
 function computeLunation(place, conjunction, hijriAdjust) {
   const conjunctionDate = getLocalDate(conjunction, place.timeZone)
   const evenings = listCrescentEvenings(place, conjunctionDate)
@@ -36,16 +36,16 @@ function computeLunation(place, conjunction, hijriAdjust) {
     evenings.find((evening) => isEasyEvening(evening) && evening.date <= MAX_DATE) ?? null
   const date = firstCrescent?.date ?? conjunctionDate
   const hijriMonth = findNearestHijriMonthStart(date, hijriAdjust)
-  return { date, lunation: { conjunction, hijriMonth, firstCrescent, firstEasyEvening } }
+  return { date, conjunction, hijriMonth, firstCrescent, firstEasyEvening }
 }
 
 /** Yields the lunations from `fromDate` to MAX_DATE, computing each only on demand. */
 function* generateLunations(place, fromDate, hijriAdjust) {
   let conjunction = findPreviousNewMoon(getLocalNoonMs(fromDate, place.timeZone))
   while (true) {
-    const { date, lunation } = computeLunation(place, conjunction, hijriAdjust)
-    if (date > MAX_DATE) return
-    if (date >= fromDate) yield lunation
+    const lunation = computeLunation(place, conjunction, hijriAdjust)
+    if (lunation.date > MAX_DATE) return
+    if (lunation.date >= fromDate) yield lunation
     conjunction = findNextNewMoon(conjunction)
   }
 }

@@ -2,7 +2,6 @@ import { computePhaseDeg } from '../../astronomy/phases'
 import { isSupportedDate } from '../dates'
 import { computeEvening, getViewingTime } from '../evening'
 import { convertToHijri } from '../hijri'
-import { getLocalDate } from '../localTime'
 import { listLunations } from '../lunations'
 
 const MAX_LUNATIONS_PER_MONTH = 2
@@ -14,11 +13,6 @@ function computeGlyphLimbDeg(place, evening) {
   const isWaxing = computePhaseDeg(getViewingTime(evening)) < 180
   const isNorthern = place.lat >= 0
   return isWaxing === isNorthern ? RIGHT_LIMB_DEG : LEFT_LIMB_DEG
-}
-
-/** The date of the first crescent of `lunation`, or of its conjunction if it has none. */
-export function getLunationDate({ firstCrescent, conjunction }, timeZone) {
-  return firstCrescent?.date ?? getLocalDate(conjunction, timeZone)
 }
 
 /**
@@ -33,9 +27,7 @@ export function computeCalendarMonth(place, system, month) {
     fromDate,
     MAX_LUNATIONS_PER_MONTH,
     system.hijriAdjust
-  ).filter(
-    (lunation, index) => index === 0 || getLunationDate(lunation, place.timeZone) <= dates.at(-1)
-  )
+  ).filter((lunation, index) => index === 0 || lunation.date <= dates.at(-1))
 
   const days = dates.map((date) => {
     const evening = isSupportedDate(date) ? computeEvening(place, date) : null
