@@ -1,5 +1,6 @@
 import { Skia } from '@shopify/react-native-skia'
 import { formatQ } from '../../localization/detailsText'
+import { clamp } from '../../utils/clamp'
 import { computeQScaleFraction, Q_SCALE_SEGMENTS } from '../../utils/details/qScale'
 import { drawLabel } from '../drawing/labels'
 import { createFillPaint } from '../drawing/paints'
@@ -60,7 +61,7 @@ function drawPointer(canvas, { q }, { width, createLabel, formatters }) {
 
   const text = formatters.t('details.scale.value', { q: formatQ(q, formatters) })
   const label = createLabel(formatters.keepOrder(text), { size: 14, weight: 'semibold' })
-  const left = Math.max(INSET, Math.min(x - label.width / 2, width - INSET - label.width))
+  const left = clamp(x - label.width / 2, INSET, width - INSET - label.width)
   drawLabel(canvas, label, left, baseY - 2, 0, 1)
 }
 

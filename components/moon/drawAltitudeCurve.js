@@ -1,4 +1,5 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia'
+import { clamp } from '../../utils/clamp'
 import { createVerticalGradientPaint } from '../drawing/gradients'
 import { drawLabel } from '../drawing/labels'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
@@ -64,7 +65,7 @@ function drawMarker(canvas, marker, label, { getX, getY }, width) {
   const x = getX(marker.timeMs)
   const y = getY(marker.altitudeDeg)
   const color = marker.altitudeDeg < 0 ? colors.textSecondary : colors.moonLit
-  const labelX = Math.min(Math.max(x, label.width / 2), width - label.width / 2)
+  const labelX = clamp(x, label.width / 2, width - label.width / 2)
   drawLabel(canvas, label, labelX, LABEL_HEIGHT / 2, 0.5, 0.5)
   canvas.drawLine(x, LABEL_HEIGHT, x, y, createStrokePaint(LINE_COLOR, 1))
   canvas.drawCircle(x, y, MARKER_HALO_RADIUS, createFillPaint(applyOpacity(color, 0.18)))

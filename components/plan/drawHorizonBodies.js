@@ -1,4 +1,5 @@
 import { ClipOp, Skia } from '@shopify/react-native-skia'
+import { clamp } from '../../utils/clamp'
 import { drawMoonPhase } from '../drawing/drawMoonPhase'
 import { createFillPaint, createStrokePaint } from '../drawing/paints'
 import { applyOpacity, colors } from '../theme'
@@ -68,7 +69,7 @@ export function drawMoon(canvas, scene, context) {
     formatters: { t, formatAngle },
   } = context
   const point = view.project(scene.moon)
-  const radius = Math.max(MIN_MOON_RADIUS, Math.min(MAX_MOON_RADIUS, view.horizonY - point.y))
+  const radius = clamp(view.horizonY - point.y, MIN_MOON_RADIUS, MAX_MOON_RADIUS)
 
   drawTrack(canvas, scene, view, radius)
   if (isInBrightBand(point, view))

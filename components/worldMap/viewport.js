@@ -1,17 +1,13 @@
 // The map's projection and its visible part. A frame is `{ width, height }` in points, with a
 // `maxZoom` if it can zoom. A viewport is the position at the centre of the frame and a
 // magnification, `{ lat, lon, zoom }`; at zoom 1 the world fits the frame's width.
+import { clamp } from '../../utils/clamp'
 
 /** Equirectangular, true to shape at 37.5° of latitude: 1 / cos 37.5°. */
 const LATITUDE_STRETCH = 1.26
 
 export const MIN_ZOOM = 1
 export const WORLD_VIEWPORT = { lat: 0, lon: 0, zoom: MIN_ZOOM }
-
-function clamp(value, min, max) {
-  'worklet'
-  return Math.min(max, Math.max(min, value))
-}
 
 /** The height at which the whole world fills `width`. */
 export function computeMapHeight(width) {

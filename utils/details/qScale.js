@@ -1,5 +1,6 @@
 // Yallop's q on a scale that gives each category the same width, from F at 0 to A at 1.
 import { classifyYallop, YALLOP_CATEGORIES } from '../../astronomy/yallop'
+import { clamp } from '../clamp'
 
 /** The q at the ends of the scale. Categories F and A continue beyond them. */
 const MIN_SCALE_Q = -1
@@ -19,7 +20,7 @@ function findSegmentIndex(q) {
 export function computeQScaleFraction(q) {
   const index = findSegmentIndex(q)
   const { minQ, maxQ } = Q_SCALE_SEGMENTS[index]
-  const segmentFraction = Math.max(0, Math.min(1, (q - minQ) / (maxQ - minQ)))
+  const segmentFraction = clamp((q - minQ) / (maxQ - minQ), 0, 1)
   return (index + segmentFraction) / Q_SCALE_SEGMENTS.length
 }
 

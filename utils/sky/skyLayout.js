@@ -1,6 +1,7 @@
 // Where each part of Sky's overlay goes in one frame, in the level frame of `projection.js`.
 // It runs on the UI thread for every sensor sample, and does not depend on Skia.
 import { RADIANS_PER_DEGREE } from '../../astronomy/angles'
+import { clamp } from '../clamp'
 import { MAX_ALIGNED_OFFSET_DEG } from './alignment'
 import { HORIZON_LABEL_OFFSET, layoutCompass } from './compassLayout'
 import { createLabelBox, removeOverlappingBoxes } from '../labelLayout'
@@ -98,7 +99,7 @@ function isPointInView(projection, viewport, point) {
 function layoutArrow({ pose, rightDeg, upDeg }, { height, topInset, bottomInset }) {
   'worklet'
   const freeDistance = height / 2 - Math.max(topInset, bottomInset) - 2 * ARROW_RADIUS
-  const distance = Math.min(Math.max(freeDistance, MIN_ARROW_DISTANCE), MAX_ARROW_DISTANCE)
+  const distance = clamp(freeDistance, MIN_ARROW_DISTANCE, MAX_ARROW_DISTANCE)
   const meanAltitude = convertToRadians(pose.altitudeDeg + upDeg / 2)
   const bearingDeg = computeBearingDeg(rightDeg * Math.abs(Math.cos(meanAltitude)), -upDeg)
   const bearing = convertToRadians(bearingDeg)

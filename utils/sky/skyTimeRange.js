@@ -1,5 +1,6 @@
 // The span of Sky's time slider. Its value is whole minutes from the start, because the native
 // slider holds a float32, in which an instant would move in steps of 131 s.
+import { clamp } from '../clamp'
 import { HOUR_MS, MINUTE_MS } from '../dates'
 import { getMoonsetAfterSunset, getViewingTime } from '../evening'
 import { convertLocalTimeToInstant, getDayBounds, roundToMinute } from '../localTime'
@@ -29,7 +30,7 @@ export function computeSkyTimeRange(evening, timeZone) {
 
 /** The slider's value for `timeMs`. An instant outside the range gets the nearer end. */
 export function convertTimeToSliderValue({ startMs, endMs }, timeMs) {
-  return Math.round((Math.min(Math.max(timeMs, startMs), endMs) - startMs) / MINUTE_MS)
+  return Math.round((clamp(timeMs, startMs, endMs) - startMs) / MINUTE_MS)
 }
 
 /** The minute of the evening's viewing time gives that exact instant, so that Sky agrees with Plan. */
